@@ -1,0 +1,15 @@
+import { createSearchMatcher, normalizeSearchText } from "./textNormalization";
+
+/**
+ * Returns `search(query)`, which filters `entries`. Each `getText(entry)` is normalized once, at
+ * the first query that is not empty, so opening a list costs nothing.
+ */
+export function createSearchIndex(entries, getText) {
+  let searchKeys = null;
+  return function search(query) {
+    if (query === "") return entries;
+    searchKeys ??= entries.map((entry) => normalizeSearchText(getText(entry)));
+    const matchesQuery = createSearchMatcher(query);
+    return entries.filter((_entry, index) => matchesQuery(searchKeys[index]));
+  };
+}

@@ -1,0 +1,13 @@
+export const queryKeys = {
+  permission: (serviceName) => ["permission", serviceName],
+  contacts: ["contacts"],
+  contactList: ["contacts", "list"],
+  contactPhoto: (contactId) => ["contacts", "photo", contactId],
+  calendars: ["calendars"],
+  // Prefix of every event query.
+  events: ["events"],
+  eventsInRange: ({ startDate, endDate }) => ["events", startDate, endDate],
+  event: ({ id, startDate }) => ["events", "byId", id, startDate],
+  exportedScopes: ["exportedScopes"],
+  isOnline: (attemptIndex) => ["isOnline", attemptIndex],
+};
