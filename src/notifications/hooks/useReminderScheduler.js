@@ -1,0 +1,52 @@
+import pLimit from "p-limit";
+import { useEffect, useState } from "react";
+import { useForegroundEffect } from "../../shared/hooks/useForegroundEffect";
+import { useServices } from "../../shared/hooks/useServices";
+import { usePermission } from "../../shared/queries/usePermission";
+import { usePreferencesStore } from "../../shared/stores/preferencesStore";
+import { synchronizeReminders } from "../lib/reminderSynchronization";
+import { requestRescheduling, useScheduleStatusStore } from "../stores/scheduleStatusStore";
+
+// Keeps planning off the first paint, and merges a burst of changes into one run.
+const DEBOUNCE_MS = 300;
+
+/**
+ * Reschedules on launch, on foreground and whenever `createSources` changes, one run at a time.
+ * While `createSources` is null, the queue stays as it is.
+ */
+export function useReminderScheduler(createSources) {
+  const { notifier, clock } = useServices();
+  const { isGranted } = usePermission("notifier");
+  const time = usePreferencesStore((state) => state.reminderTime);
+  const requestCount = useScheduleStatusStore((state) => state.requestCount);
+  const [enqueue] = useState(() => pLimit(1));
+
+  useForegroundEffect(requestRescheduling);
+
+  useEffect(() => {
+    useScheduleStatusStore.setState({ status: "pending" });
+    if (!isGranted || !createSources) return undefined;
+    let isSuperseded = false;
+
+    async function reschedule() {
+      if (isSuperseded) return;
+      try {
+        const lastFireDate = await synchronizeReminders({
+          notifier,
+          clock,
+          sources: createSources(),
+          time,
+        });
+        useScheduleStatusStore.setState({ status: "scheduled", lastFireDate });
+      } catch (error) {
+        useScheduleStatusStore.setState({ status: "failed", error });
+      }
+    }
+
+    const timer = setTimeout(() => enqueue(reschedule), DEBOUNCE_MS);
+    return () => {
+      isSuperseded = true;
+      clearTimeout(timer);
+    };
+  }, [clock, createSources, enqueue, isGranted, notifier, requestCount, time]);
+}
