@@ -1,0 +1,24 @@
+import { Sheet } from "../../../shared/components/Sheet";
+import { formatRemovalCounts } from "../lib/exportTexts";
+import { RunProgress } from "./RunProgress";
+import { RunSummary } from "./RunSummary";
+
+/** The progress and summary of `removal`, from useExportRemoval. */
+export function RemovalSheet({ removal }) {
+  const { run, sheetProps, retry } = removal;
+  return (
+    <Sheet {...sheetProps} isLocked={run.isLocked} title="Retirer du calendrier">
+      {run.summary ? (
+        <RunSummary
+          summary={run.summary}
+          noun="Retrait"
+          countsText={formatRemovalCounts(run.summary.counts)}
+          onRetry={retry}
+          onClose={sheetProps.onClose}
+        />
+      ) : (
+        <RunProgress run={run} label="Retrait en cours" />
+      )}
+    </Sheet>
+  );
+}

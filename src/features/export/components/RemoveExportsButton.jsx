@@ -1,0 +1,19 @@
+import { Button } from "../../../shared/components/Button";
+import { useExportRemoval } from "../hooks/useExportRemoval";
+import { RemovalSheet } from "./RemovalSheet";
+
+export function RemoveExportsButton({ exportedScopes }) {
+  const removal = useExportRemoval();
+  return (
+    <>
+      {exportedScopes.length > 0 && (
+        <Button
+          label="Retirer du calendrier"
+          variant="destructiveText"
+          onPress={() => removal.confirm(exportedScopes)}
+        />
+      )}
+      <RemovalSheet removal={removal} />
+    </>
+  );
+}

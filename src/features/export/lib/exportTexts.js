@@ -1,0 +1,45 @@
+import { formatCount, joinDetails } from "../../../shared/lib/frenchText";
+import { PERMISSION_DENIED } from "../../../shared/lib/serviceError";
+
+const CATEGORY_LABELS = {
+  feast: "Fêtes",
+  school: "Vacances scolaires",
+  nameday: "Prénoms",
+  saint: "Saints",
+};
+const MINUTES_PER_DAY = 24 * 60;
+const NINE_O_CLOCK = 9 * 60;
+
+// Each id is the alarm's offset in minutes from midnight on the event's first day.
+export const ALARM_OPTIONS = [
+  { id: null, label: "Aucune" },
+  { id: NINE_O_CLOCK, label: "Le jour même à 09:00" },
+  { id: NINE_O_CLOCK - MINUTES_PER_DAY, label: "La veille à 09:00" },
+  { id: NINE_O_CLOCK - 7 * MINUTES_PER_DAY, label: "1 semaine avant à 09:00" },
+];
+
+export function formatScope({ category, label }) {
+  return joinDetails(CATEGORY_LABELS[category], label);
+}
+
+export function formatExportCounts({ added, skipped, failed }) {
+  return joinDetails(
+    formatCount(added, "ajouté"),
+    formatCount(skipped, "déjà présent"),
+    failed > 0 && formatCount(failed, "échec"),
+  );
+}
+
+export function formatRemovalCounts({ removed, skipped, failed }) {
+  return joinDetails(
+    formatCount(removed, "retiré"),
+    skipped > 0 && formatCount(skipped, "conservé car récurrent", "conservés car récurrents"),
+    failed > 0 && formatCount(failed, "échec"),
+  );
+}
+
+export function formatFailureCause(error) {
+  return error.code === PERMISSION_DENIED
+    ? "L’accès au calendrier a été retiré. Autorisez-le dans les réglages du téléphone, puis réessayez."
+    : "Le téléphone a refusé l’opération. Réessayer ne crée aucun doublon.";
+}
