@@ -1,0 +1,21 @@
+import Church from "lucide-react-native/icons/church";
+import Flag from "lucide-react-native/icons/flag";
+import Flame from "lucide-react-native/icons/flame";
+import MoonStar from "lucide-react-native/icons/moon-star";
+import ScrollText from "lucide-react-native/icons/scroll-text";
+import Sparkles from "lucide-react-native/icons/sparkles";
+
+export const TRADITION_ICONS = {
+  civil: Sparkles,
+  catholic: Church,
+  orthodox: Flame,
+  jewish: ScrollText,
+  muslim: MoonStar,
+};
+
+/** Returns the `icon` and `tone` of a feast's CalendarItem. */
+export function getFeastAppearance(item) {
+  return item.isPublicHoliday
+    ? { icon: Flag, tone: "publicHoliday" }
+    : { icon: TRADITION_ICONS[item.feast.tradition], tone: "feast" };
+}

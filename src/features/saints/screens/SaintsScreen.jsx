@@ -1,0 +1,67 @@
+import { useCallback, useMemo } from "react";
+import { DateColumn } from "../../../shared/components/DateColumn";
+import { Screen } from "../../../shared/components/Screen";
+import { ScreenHeader } from "../../../shared/components/ScreenHeader";
+import { SearchField } from "../../../shared/components/SearchField";
+import { SearchResultList } from "../../../shared/components/SearchResultList";
+import { useDatedRows } from "../../../shared/hooks/useDatedRows";
+import { useDisclosure } from "../../../shared/hooks/useDisclosure";
+import { useSearchQuery } from "../../../shared/hooks/useSearchQuery";
+import { useToday } from "../../../shared/hooks/useToday";
+import { getYear } from "../../../shared/lib/civilDate";
+import { getYearRange } from "../../../shared/lib/dateRanges";
+import { ExportFooter } from "../../export/components/ExportFooter";
+import { YearExportSheet } from "../../export/components/YearExportSheet";
+import { SaintItemRow } from "../components/SaintItemRow";
+import { listSaintItems } from "../lib/saintDays";
+
+function getSearchText({ item }) {
+  return `${item.title} ${item.subtitle}`;
+}
+
+export function SaintsScreen() {
+  const today = useToday();
+  const year = getYear(today);
+  const search = useSearchQuery();
+  const exportSheet = useDisclosure();
+  const entries = useMemo(
+    () =>
+      listSaintItems(getYearRange(year)).map((item) => ({
+        key: item.key,
+        date: item.startDate,
+        item,
+      })),
+    [year],
+  );
+  const { rows, initialIndex } = useDatedRows(entries, getSearchText, search.query);
+  const renderRow = useCallback(
+    ({ item, date }) => (
+      <SaintItemRow
+        item={item}
+        leading={<DateColumn date={date} color={date === today ? "accent" : "text"} />}
+      />
+    ),
+    [today],
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title="Saints" />
+      <SearchField label="Nom d’un saint" {...search.fieldProps} />
+      <SearchResultList
+        search={search}
+        rows={rows}
+        initialIndex={initialIndex}
+        renderRow={renderRow}
+      />
+      {search.query === "" && <ExportFooter onPress={exportSheet.open} />}
+      <YearExportSheet
+        {...exportSheet.props}
+        category="saint"
+        initialYear={year}
+        itemsTitle="Jours"
+        listItems={listSaintItems}
+      />
+    </Screen>
+  );
+}
