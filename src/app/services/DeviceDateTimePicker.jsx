@@ -1,0 +1,58 @@
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from "@react-native-community/datetimepicker";
+import { useEffect, useEffectEvent, useState } from "react";
+import { Platform, View } from "react-native";
+import { Button } from "../../shared/components/Button";
+import { DialogFrame } from "../../shared/components/DialogFrame";
+import { useThemeScheme } from "../../shared/hooks/useTheme";
+import { showToast } from "../../shared/stores/toastStore";
+
+const MONDAY = 1;
+
+function AndroidPicker({ mode, value, onConfirm, onDismiss }) {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      is24Hour: true,
+      firstDayOfWeek: MONDAY,
+      onValueChange: (_event, date) => onConfirm(date),
+      onDismiss,
+      onError: () => {
+        showToast("Le sélecteur n’a pas pu s’ouvrir. Réessayez.");
+        onDismiss();
+      },
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+  }, []);
+  return null;
+}
+
+function IosPicker({ title, mode, value, onConfirm, onDismiss }) {
+  const [draftValue, setDraftValue] = useState(value);
+  const scheme = useThemeScheme();
+  return (
+    <DialogFrame title={title} onClose={onDismiss}>
+      <View className="-mx-5 items-center">
+        <NativeDateTimePicker
+          mode={mode}
+          display="spinner"
+          locale="fr-FR"
+          themeVariant={scheme}
+          value={draftValue}
+          onValueChange={(_event, date) => setDraftValue(date)}
+        />
+      </View>
+      <Button label="Valider" onPress={() => onConfirm(draftValue)} />
+      <Button label="Annuler" variant="neutral" onPress={onDismiss} />
+    </DialogFrame>
+  );
+}
+
+/** A modal picker, open while mounted. `mode` is "date" or "time"; `value` is a Date. */
+export function DeviceDateTimePicker(props) {
+  return Platform.OS === "android" ? <AndroidPicker {...props} /> : <IosPicker {...props} />;
+}

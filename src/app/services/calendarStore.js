@@ -1,0 +1,173 @@
+// Neither expo-calendar API is sound alone, so each operation uses the one that is:
+// see docs/device-behaviour.md before changing a call.
+import * as Calendar from "expo-calendar";
+import * as LegacyCalendar from "expo-calendar/legacy";
+import pLimit from "p-limit";
+import { Platform } from "react-native";
+import { addDays, toLocalInstant } from "../../shared/lib/civilDate";
+import { overlapsRange, splitRange } from "../../shared/lib/dateRanges";
+import { toPermissionStatus } from "../../shared/lib/permissionStatus";
+import { callDevice, PERMISSION_DENIED, ServiceError } from "../../shared/lib/serviceError";
+import palettes from "../../shared/styles/palettes.json";
+import {
+  toDeviceCalendar,
+  toDeviceEvent,
+  toNativeChanges,
+  toNativeDates,
+  toNativeDraft,
+} from "./calendarMapping";
+
+// Event properties are read synchronously, so short queries keep the JavaScript thread responsive.
+const MAX_QUERY_DAYS = 62;
+const NOT_FOUND_CODES = ["E_EVENT_NOT_FOUND", "ERR_EVENT_NOT_FOUND"];
+const LOCAL_CALENDAR_NAME = "Almacoq";
+
+async function getPermission() {
+  return toPermissionStatus(await Calendar.getCalendarPermissions());
+}
+
+function listNativeCalendars() {
+  return Calendar.getCalendars(Calendar.EntityTypes.EVENT);
+}
+
+async function findNativeCalendar(calendarId) {
+  return (await listNativeCalendars()).find((calendar) => calendar.id === calendarId);
+}
+
+function findPrimaryCalendarId() {
+  if (Platform.OS !== "ios") return null;
+  try {
+    return Calendar.getDefaultCalendarSync().id;
+  } catch {
+    // The getter throws when the device has no default calendar.
+    return null;
+  }
+}
+
+/** Android compares all-day events in UTC, so a query needs one more day on each side. */
+function getQueryBounds({ startDate, endDate }) {
+  return [toLocalInstant(addDays(startDate, -1)), toLocalInstant(addDays(endDate, 1))];
+}
+
+async function listCalendars() {
+  const primaryCalendarId = findPrimaryCalendarId();
+  return (await listNativeCalendars()).map((calendar) =>
+    toDeviceCalendar(calendar, primaryCalendarId),
+  );
+}
+
+async function queryEvents(range) {
+  const calendarIds = (await listNativeCalendars()).map((calendar) => calendar.id);
+  if (calendarIds.length === 0) return [];
+  const nativeEvents = await Calendar.listEvents(calendarIds, ...getQueryBounds(range));
+  return nativeEvents.map(toDeviceEvent).filter((event) => overlapsRange(event, range));
+}
+
+async function findEvent(eventId) {
+  try {
+    return toDeviceEvent(await LegacyCalendar.getEventAsync(eventId));
+  } catch (error) {
+    if (NOT_FOUND_CODES.includes(error.code)) return null;
+    throw error;
+  }
+}
+
+async function createEvent(draft) {
+  const calendar = await findNativeCalendar(draft.calendarId);
+  if (!calendar) throw new Error(`calendarId ${draft.calendarId} does not exist`);
+  return String((await calendar.createEvent(toNativeDraft(draft))).id);
+}
+
+async function updateEvent(eventId, changes) {
+  const event = await findEvent(eventId);
+  if (!event) return false;
+  if (event.isRecurring) throw new Error(`eventId ${eventId} is recurring`);
+
+  // Only the objects from a calendar's own listEvents convert dates and nulls in update().
+  const calendar = await findNativeCalendar(event.calendarId);
+  const candidates = await calendar.listEvents(
+    ...getQueryBounds({ startDate: event.startDate, endDate: addDays(event.startDate, 1) }),
+  );
+  const nativeEvent = candidates.find((candidate) => String(candidate.id) === eventId);
+  if (!nativeEvent) throw new Error(`eventId ${eventId} is not listed on ${event.startDate}`);
+  await nativeEvent.update(toNativeChanges(event, changes));
+  return true;
+}
+
+async function deleteEvent(eventId) {
+  // Android rejects the deletion of a missing event with the same code as a real failure.
+  const event = await findEvent(eventId);
+  if (!event) return;
+  if (event.isRecurring) throw new Error(`eventId ${eventId} is recurring`);
+  await LegacyCalendar.deleteEventAsync(eventId, { futureEvents: false });
+}
+
+async function createLocalCalendar() {
+  await Calendar.createCalendar({
+    title: LOCAL_CALENDAR_NAME,
+    name: LOCAL_CALENDAR_NAME,
+    color: palettes.light.accent,
+    ownerAccount: LOCAL_CALENDAR_NAME,
+    accessLevel: "owner",
+    source: { isLocalAccount: true, name: LOCAL_CALENDAR_NAME },
+  });
+}
+
+async function openEvent(event) {
+  const instanceStartDate = toNativeDates(event).startDate.toISOString();
+  await LegacyCalendar.openEventInCalendarAsync(
+    { id: event.id, instanceStartDate },
+    { allowsEditing: true },
+  );
+}
+
+export function createCalendarStore() {
+  // Android shares its date formatters between threads, so parallel calls can corrupt dates.
+  const enqueue = pLimit(1);
+
+  function callCalendar(operationName, operation) {
+    return enqueue(() =>
+      callDevice(`calendarStore.${operationName}`, async () => {
+        const status = await getPermission();
+        if (status !== "granted") {
+          throw new ServiceError(
+            PERMISSION_DENIED,
+            `${operationName} requires the calendar permission, status is ${status}`,
+          );
+        }
+        return operation();
+      }),
+    );
+  }
+
+  /** Resolves to the events of every calendar that overlap the civil `range`. */
+  async function listEvents(range) {
+    const events = [];
+    for (const [index, part] of splitRange(range, MAX_QUERY_DAYS).entries()) {
+      const partEvents = await callCalendar("listEvents", () => queryEvents(part));
+      // An event that started before this part was already returned with the previous one.
+      events.push(partEvents.filter((event) => index === 0 || event.startDate >= part.startDate));
+    }
+    return events.flat();
+  }
+
+  return {
+    canCreateLocalCalendar: Platform.OS === "android",
+    getPermission: () => callDevice("calendarStore.getPermission", getPermission),
+    requestPermission: () =>
+      callDevice("calendarStore.requestPermission", async () =>
+        toPermissionStatus(await Calendar.requestCalendarPermissions()),
+      ),
+    listCalendars: () => callCalendar("listCalendars", listCalendars),
+    listEvents,
+    findEvent: (eventId) => callCalendar("findEvent", () => findEvent(eventId)),
+    createEvent: (draft) => callCalendar("createEvent", () => createEvent(draft)),
+    // Resolves to false when the event no longer exists.
+    updateEvent: (eventId, changes) =>
+      callCalendar("updateEvent", () => updateEvent(eventId, changes)),
+    deleteEvent: (eventId) => callCalendar("deleteEvent", () => deleteEvent(eventId)),
+    createLocalCalendar: () => callCalendar("createLocalCalendar", createLocalCalendar),
+    // Not queued: on iOS it settles only when the user closes the system screen.
+    openEvent: (event) => callDevice("calendarStore.openEvent", () => openEvent(event)),
+  };
+}
