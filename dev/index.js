@@ -1,6 +1,7 @@
 import { registerRootComponent } from "expo";
 import { useFonts } from "expo-font";
 import { App } from "../src/app/App";
+import "./preview.css";
 import { createPreviewServices } from "./scenarios";
 
 // A phone build embeds the fonts; a browser has to load them.

@@ -14,9 +14,13 @@ const CLASS_OPENING = "class MainActivity : ReactActivity() {";
 module.exports = function withFrenchAndroidLocale(config) {
   return withMainActivity(config, (modConfig) => {
     const { contents } = modConfig.modResults;
-    if (!contents.includes(CLASS_OPENING)) throw new Error(`MainActivity does not contain "${CLASS_OPENING}"`);
+    if (!contents.includes(CLASS_OPENING))
+      throw new Error(`MainActivity does not contain "${CLASS_OPENING}"`);
     if (!contents.includes(LOCALE_OVERRIDE)) {
-      modConfig.modResults.contents = contents.replace(CLASS_OPENING, CLASS_OPENING + LOCALE_OVERRIDE);
+      modConfig.modResults.contents = contents.replace(
+        CLASS_OPENING,
+        CLASS_OPENING + LOCALE_OVERRIDE,
+      );
     }
     return modConfig;
   });

@@ -28,6 +28,9 @@ for (const { fileName, size, scale, shapes, background } of IMAGES) {
   const page = await browser.newPage({ viewport: { width: size, height: size } });
   await page.setContent(`<body style="margin: 0; background: ${background ?? "transparent"}">
     <svg viewBox="0 0 200 200" style="display: block"><g transform="translate(100 100) scale(${scale}) translate(-110 -105)">${shapes}</g></svg>`);
-  await page.screenshot({ path: fileURLToPath(new URL(`images/${fileName}`, ASSETS_URL)), omitBackground: !background });
+  await page.screenshot({
+    path: fileURLToPath(new URL(`images/${fileName}`, ASSETS_URL)),
+    omitBackground: !background,
+  });
 }
 await browser.close();

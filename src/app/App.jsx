@@ -3,8 +3,6 @@ import { useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { RootDialog } from "../shared/components/RootDialog";
-import { RootToast } from "../shared/components/RootToast";
 import { ServicesContext } from "../shared/hooks/useServices";
 import { createQueryClient } from "../shared/queries/queryClient";
 import "../shared/styles/global.css";
@@ -36,8 +34,6 @@ export function App({ services }) {
                 <TodayProvider>
                   <BackgroundTasks />
                   <AppNavigation />
-                  <RootToast />
-                  <RootDialog />
                 </TodayProvider>
               </ErrorBoundary>
             </ThemeProvider>

@@ -1,8 +1,7 @@
 import dayjs from "dayjs";
 import customParseFormat from "dayjs/plugin/customParseFormat";
 import { useState } from "react";
-import { Button } from "../../src/shared/components/Button";
-import { DialogFrame } from "../../src/shared/components/DialogFrame";
+import { PickerDialog } from "../../src/shared/components/PickerDialog";
 import { TitleField } from "../../src/shared/components/TitleField";
 
 dayjs.extend(customParseFormat);
@@ -16,14 +15,13 @@ export function FakeDateTimePicker({ title, mode, value, onConfirm, onDismiss })
   const parsedValue = dayjs(text, FORMATS[mode], true);
 
   return (
-    <DialogFrame title={title} onClose={onDismiss}>
+    <PickerDialog
+      title={title}
+      canConfirm={parsedValue.isValid()}
+      onConfirm={() => onConfirm(parsedValue.toDate())}
+      onDismiss={onDismiss}
+    >
       <TitleField autoFocus label={LABELS[mode]} value={text} onChangeText={setText} />
-      <Button
-        label="Valider"
-        disabled={!parsedValue.isValid()}
-        onPress={() => onConfirm(parsedValue.toDate())}
-      />
-      <Button label="Annuler" variant="neutral" onPress={onDismiss} />
-    </DialogFrame>
+    </PickerDialog>
   );
 }

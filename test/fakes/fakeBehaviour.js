@@ -1,5 +1,5 @@
-import { isPermissionGranted } from "../../src/shared/lib/permissionStatus";
-import { PERMISSION_DENIED, ServiceError } from "../../src/shared/lib/serviceError";
+import { assertPermissionGranted } from "../../src/shared/lib/permissionStatus";
+import { ServiceError } from "../../src/shared/lib/serviceError";
 
 /**
  * Returns asynchronous versions of `operations`, plus:
@@ -37,9 +37,7 @@ export function createFakePermission(status) {
     requirePermission:
       (operation) =>
       (...parameters) => {
-        if (!isPermissionGranted(permission.status)) {
-          throw new ServiceError(PERMISSION_DENIED, `permission status is ${permission.status}`);
-        }
+        assertPermissionGranted(permission.status);
         return operation(...parameters);
       },
   };

@@ -13,11 +13,13 @@ function createJestProject(platform) {
     resolver: "react-native-worklets/jest/resolver",
     moduleNameMapper: {
       "\\.css$": "<rootDir>/test/support/emptyModule.js",
-      "^lucide-react-native/icons/(.*)$":
+      // Metro compiles this package from source; the worklets of its prebuilt form capture whole modules.
+"^@gorhom/bottom-sheet$": "<rootDir>/node_modules/@gorhom/bottom-sheet/src",
+"^lucide-react-native/icons/(.*)$":
         "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
     },
     transformIgnorePatterns: [
-      packageAllowlist.replace("(?!(", "(?!(@shopify/flash-list|"),
+      packageAllowlist.replace("(?!(", "(?!(@shopify/flash-list|@gorhom|"),
       ...otherIgnorePatterns,
     ],
     setupFilesAfterEnv: ["<rootDir>/test/support/jestSetup.js"],

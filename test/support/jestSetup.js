@@ -15,3 +15,16 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+// The test renderer has no native view handles, which the sheet library reports on every opening.
+const NATIVE_HANDLE_WARNING = "Couldn't find the scrollable node handle id!";
+const printWarning = console.warn;
+console.warn = (...parameters) => parameters[0] !== NATIVE_HANDLE_WARNING && printWarning(...parameters);
+
+// React reports crashes, missing keys and state updates outside act() through console.error.
+beforeEach(() => {
+  jest.spyOn(console, "error").mockClear();
+});
+afterEach(() => {
+  expect(console.error).not.toHaveBeenCalled();
+});

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import {
   DarkTheme,
   DefaultTheme,
@@ -13,6 +12,7 @@ import { useThemeScheme } from "../../shared/hooks/useTheme";
 import { usePreferencesStore } from "../../shared/stores/preferencesStore";
 import palettes from "../../shared/styles/palettes.json";
 import { openNotificationTarget } from "./notificationTargets";
+import { OverlayLayers } from "./OverlayLayers";
 import { STACK_SCREENS } from "./stackScreens";
 
 const Stack = createNativeStackNavigator();
@@ -45,13 +45,13 @@ export function AppNavigation() {
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
-      <BottomSheetModalProvider>
+      <OverlayLayers>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {Object.entries(screens).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))}
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </OverlayLayers>
     </NavigationContainer>
   );
 }

@@ -3,8 +3,7 @@ import NativeDateTimePicker, {
 } from "@react-native-community/datetimepicker";
 import { useEffect, useEffectEvent, useState } from "react";
 import { Platform, View } from "react-native";
-import { Button } from "../../shared/components/Button";
-import { DialogFrame } from "../../shared/components/DialogFrame";
+import { PickerDialog } from "../../shared/components/PickerDialog";
 import { useThemeScheme } from "../../shared/hooks/useTheme";
 import { showToast } from "../../shared/stores/toastStore";
 
@@ -35,7 +34,7 @@ function IosPicker({ title, mode, value, onConfirm, onDismiss }) {
   const [draftValue, setDraftValue] = useState(value);
   const scheme = useThemeScheme();
   return (
-    <DialogFrame title={title} onClose={onDismiss}>
+    <PickerDialog title={title} onConfirm={() => onConfirm(draftValue)} onDismiss={onDismiss}>
       <View className="-mx-5 items-center">
         <NativeDateTimePicker
           mode={mode}
@@ -46,9 +45,7 @@ function IosPicker({ title, mode, value, onConfirm, onDismiss }) {
           onValueChange={(_event, date) => setDraftValue(date)}
         />
       </View>
-      <Button label="Valider" onPress={() => onConfirm(draftValue)} />
-      <Button label="Annuler" variant="neutral" onPress={onDismiss} />
-    </DialogFrame>
+    </PickerDialog>
   );
 }
 

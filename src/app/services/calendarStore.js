@@ -6,8 +6,9 @@ import pLimit from "p-limit";
 import { Platform } from "react-native";
 import { addDays, toLocalInstant } from "../../shared/lib/civilDate";
 import { overlapsRange, splitRange } from "../../shared/lib/dateRanges";
-import { toPermissionStatus } from "../../shared/lib/permissionStatus";
-import { callDevice, PERMISSION_DENIED, ServiceError } from "../../shared/lib/serviceError";
+import { assertPermissionGranted, toPermissionStatus } from "../../shared/lib/permissionStatus";
+import { callDevice } from "../../shared/lib/serviceError";
+import { withTimeout } from "../../shared/lib/timeouts";
 import palettes from "../../shared/styles/palettes.json";
 import {
   toDeviceCalendar,
@@ -19,11 +20,16 @@ import {
 
 // Event properties are read synchronously, so short queries keep the JavaScript thread responsive.
 const MAX_QUERY_DAYS = 62;
+const CALL_TIMEOUT_MS = 60_000;
 const NOT_FOUND_CODES = ["E_EVENT_NOT_FOUND", "ERR_EVENT_NOT_FOUND"];
 const LOCAL_CALENDAR_NAME = "Almacoq";
 
 async function getPermission() {
   return toPermissionStatus(await Calendar.getCalendarPermissions());
+}
+
+async function assertPermission() {
+  assertPermissionGranted(await getPermission());
 }
 
 function listNativeCalendars() {
@@ -125,19 +131,11 @@ export function createCalendarStore() {
   // Android shares its date formatters between threads, so parallel calls can corrupt dates.
   const enqueue = pLimit(1);
 
-  function callCalendar(operationName, operation) {
-    return enqueue(() =>
-      callDevice(`calendarStore.${operationName}`, async () => {
-        const status = await getPermission();
-        if (status !== "granted") {
-          throw new ServiceError(
-            PERMISSION_DENIED,
-            `${operationName} requires the calendar permission, status is ${status}`,
-          );
-        }
-        return operation();
-      }),
-    );
+  function callCalendar(name, operation) {
+    const operationName = `calendarStore.${name}`;
+    const callOperation = () => callDevice(operationName, () => assertPermission().then(operation));
+    // The timeout keeps one call that never settles from blocking every later one.
+    return enqueue(() => withTimeout(callOperation(), CALL_TIMEOUT_MS, operationName));
   }
 
   /** Resolves to the events of every calendar that overlap the civil `range`. */

@@ -1,7 +1,7 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
-import { toPermissionStatus } from "../../shared/lib/permissionStatus";
-import { callDevice, PERMISSION_DENIED, ServiceError } from "../../shared/lib/serviceError";
+import { assertPermissionGranted, toPermissionStatus } from "../../shared/lib/permissionStatus";
+import { callDevice } from "../../shared/lib/serviceError";
 
 // iOS silently keeps 64 requests; Android throws beyond 500 alarms.
 const CAPACITIES = { ios: 64, android: 400 };
@@ -45,13 +45,7 @@ export function createNotifier(storage) {
 
   async function schedule(id, date, title, body, { channelId = "general", target = null } = {}) {
     // The library accepts a request without the permission, then never shows it.
-    const status = await getPermission();
-    if (status !== "granted") {
-      throw new ServiceError(
-        PERMISSION_DENIED,
-        `schedule requires the notification permission, status is ${status}`,
-      );
-    }
+    assertPermissionGranted(await getPermission());
     await createChannels();
     await Notifications.scheduleNotificationAsync({
       identifier: id,

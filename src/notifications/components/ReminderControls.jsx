@@ -1,5 +1,6 @@
 import { ToggleRow } from "../../shared/components/ToggleRow";
 import { useServices } from "../../shared/hooks/useServices";
+import { getYear } from "../../shared/lib/civilDate";
 import { formatDate } from "../../shared/lib/frenchDates";
 import { usePreferencesStore } from "../../shared/stores/preferencesStore";
 import { useReminderSwitch } from "../hooks/useReminderSwitch";
@@ -16,14 +17,15 @@ export function ReminderControls({
   const { clock } = useServices();
   const time = usePreferencesStore((state) => state.reminderTime);
   const { isOn, setIsOn } = useReminderSwitch(reminder);
+  const now = clock.now();
   const nextFireDate = findNextFireDate({
     occurrenceDates,
     offsets: reminder.setting.offsets,
-    now: clock.now(),
+    now,
     time,
   });
   const status = nextFireDate
-    ? `Prochain\u00a0: ${formatDate(nextFireDate, { withWeekday: true })} à ${time}`
+    ? `Prochain\u00a0: ${formatDate(nextFireDate, { withWeekday: true, withYear: getYear(nextFireDate) !== now.getFullYear() })} à ${time}`
     : subtitle;
 
   return (

@@ -2,6 +2,7 @@ import pLimit from "p-limit";
 import { useEffect, useState } from "react";
 import { useForegroundEffect } from "../../shared/hooks/useForegroundEffect";
 import { useServices } from "../../shared/hooks/useServices";
+import { withTimeout } from "../../shared/lib/timeouts";
 import { usePermission } from "../../shared/queries/usePermission";
 import { usePreferencesStore } from "../../shared/stores/preferencesStore";
 import { synchronizeReminders } from "../lib/reminderSynchronization";
@@ -9,6 +10,7 @@ import { requestRescheduling, useScheduleStatusStore } from "../stores/scheduleS
 
 // Keeps planning off the first paint, and merges a burst of changes into one run.
 const DEBOUNCE_MS = 300;
+const RUN_TIMEOUT_MS = 60_000;
 
 /**
  * Reschedules on launch, on foreground and whenever `createSources` changes, one run at a time.
@@ -31,12 +33,17 @@ export function useReminderScheduler(createSources) {
     async function reschedule() {
       if (isSuperseded) return;
       try {
-        const lastFireDate = await synchronizeReminders({
+        const synchronization = synchronizeReminders({
           notifier,
           clock,
           sources: createSources(),
           time,
         });
+        const lastFireDate = await withTimeout(
+          synchronization,
+          RUN_TIMEOUT_MS,
+          "synchronizeReminders",
+        );
         useScheduleStatusStore.setState({ status: "scheduled", lastFireDate });
       } catch (error) {
         useScheduleStatusStore.setState({ status: "failed", error });

@@ -1,26 +1,33 @@
 import { View } from "react-native";
 import { parseIsoDate } from "../lib/civilDate";
-import { formatDate, formatShortWeekday } from "../lib/frenchDates";
+import { formatDate, formatShortWeekday, SHORT_MONTH_NAMES } from "../lib/frenchDates";
 import { Typography } from "./Typography";
 
-/** The weekday above the day number, at the start of a dated row. */
-export function DateColumn({ date, color = "text" }) {
+/** The day number at the start of a dated row, under its weekday or above its month, or both. */
+export function DateColumn({ date, color = "text", hasWeekday = true, hasMonth = false }) {
+  const { day, month } = parseIsoDate(date);
+  const captionProps = {
+    variant: "caption",
+    color: color === "text" ? "secondaryText" : color,
+    maxFontSizeMultiplier: 1,
+  };
   return (
     <View
       accessible
       aria-label={formatDate(date, { withWeekday: true })}
       className="w-9 items-center"
     >
+      {hasWeekday && <Typography {...captionProps}>{formatShortWeekday(date)}</Typography>}
       <Typography
-        variant="caption"
-        color={color === "text" ? "secondaryText" : color}
+        variant="heading"
+        color={color}
         maxFontSizeMultiplier={1.15}
+        className="-my-0.5"
+        isTabular
       >
-        {formatShortWeekday(date)}
+        {day}
       </Typography>
-      <Typography variant="heading" color={color} maxFontSizeMultiplier={1.15} isTabular>
-        {parseIsoDate(date).day}
-      </Typography>
+      {hasMonth && <Typography {...captionProps}>{SHORT_MONTH_NAMES[month - 1]}</Typography>}
     </View>
   );
 }

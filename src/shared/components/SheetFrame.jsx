@@ -4,6 +4,7 @@ import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBackHandler } from "../hooks/useBackHandler";
 import { useThemeColors } from "../hooks/useTheme";
+import { registerOpenSheet } from "../stores/sheetCountStore";
 
 const TOP_MARGIN = 24;
 
@@ -40,6 +41,8 @@ export function SheetFrame({ isOpen, onClose, isLocked = false, children, ...mod
       modalRef.current.dismiss();
     }
   }, [isOpen]);
+
+  useEffect(() => (isOpen ? registerOpenSheet() : undefined), [isOpen]);
 
   useBackHandler(isOpen, () => {
     if (!isLocked) onClose();

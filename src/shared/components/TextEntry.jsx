@@ -11,7 +11,7 @@ export function TextEntry({ label, className = "font-app-regular text-body", ...
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.accent}
       maxFontSizeMultiplier={2}
-      className={`min-h-11 min-w-0 flex-1 px-0 py-2.5 text-text outline-none ${className}`}
+      className={`min-h-11 min-w-0 flex-1 px-0 py-2.5 text-text ${className}`}
       {...inputProps}
     />
   );

@@ -75,10 +75,11 @@ export function formatDateRange({ startDate, endDate }) {
   return `du ${formatDate(startDate, { withWeekday: true, withYear })} au ${lastText}`;
 }
 
-/** "sam. 17 oct." or "sam. 17 oct. 2026". */
-export function formatShortDate(date, { withYear = false } = {}) {
+/** "sam. 17 oct.", "17 oct." or "sam. 17 oct. 2026", depending on the options. */
+export function formatShortDate(date, { withWeekday = true, withYear = false } = {}) {
   const { year, month, day } = parseIsoDate(date);
-  const text = `${formatShortWeekday(date)} ${formatDayNumber(day)} ${SHORT_MONTH_NAMES[month - 1]}`;
+  const weekday = withWeekday ? `${formatShortWeekday(date)} ` : "";
+  const text = `${weekday}${formatDayNumber(day)} ${SHORT_MONTH_NAMES[month - 1]}`;
   return withYear ? `${text} ${year}` : text;
 }
 

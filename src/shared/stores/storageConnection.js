@@ -1,7 +1,8 @@
 import { create } from "zustand";
 import { parseDocument, serializeDocument } from "../lib/storedDocuments";
+import { withTimeout } from "../lib/timeouts";
 
-const LOAD_TIMEOUT_MS = 5000;
+const STORAGE_TIMEOUT_MS = 5000;
 
 /**
  * The current failure of each persisted store, by store name: `{ kind, error, retry, reset }`.
@@ -18,18 +19,6 @@ function setFailure(name, failure) {
   );
 }
 
-function readWithTimeout(storage, key) {
-  let timer;
-  const timeout = new Promise((_resolve, reject) => {
-    timer = setTimeout(
-      reject,
-      LOAD_TIMEOUT_MS,
-      new Error(`Reading key ${key} exceeded ${LOAD_TIMEOUT_MS} ms`),
-    );
-  });
-  return Promise.race([storage.getItem(key), timeout]).finally(() => clearTimeout(timer));
-}
-
 /**
  * Loads `store` from `storage` and saves its later changes. Until a load succeeds, the store works
  * in memory only, so that unreadable data is never overwritten. Returns `{ loaded, disconnect }`.
@@ -41,7 +30,11 @@ export function connectPersistedStore(store, storage) {
   async function saveState() {
     if (!isWritable) return;
     try {
-      await storage.setItem(name, serializeDocument(store.getState()));
+      await withTimeout(
+        storage.setItem(name, serializeDocument(store.getState())),
+        STORAGE_TIMEOUT_MS,
+        `Writing key ${name}`,
+      );
       setFailure(name, null);
     } catch (error) {
       setFailure(name, { kind: "write", error, retry: saveState });
@@ -62,7 +55,7 @@ export function connectPersistedStore(store, storage) {
   async function loadState() {
     let text;
     try {
-      text = await readWithTimeout(storage, name);
+      text = await withTimeout(storage.getItem(name), STORAGE_TIMEOUT_MS, `Reading key ${name}`);
       if (text !== null) store.setState(parseDocument(text, schema));
     } catch (error) {
       const failure =

@@ -6,7 +6,7 @@ import { Row } from "../../../shared/components/Row";
 import { useIsCompactLayout } from "../../../shared/hooks/useIsCompactLayout";
 import { useToday } from "../../../shared/hooks/useToday";
 import { countDaysBetween } from "../../../shared/lib/civilDate";
-import { formatDate, formatRelativeDays } from "../../../shared/lib/frenchDates";
+import { formatRelativeDays, formatShortDate } from "../../../shared/lib/frenchDates";
 import { joinDetails } from "../../../shared/lib/frenchText";
 import { useOpenBirthday } from "../hooks/useOpenBirthday";
 import { isMilestoneAge } from "../lib/birthdayOccurrences";
@@ -27,7 +27,7 @@ export const BirthdayListRow = memo(function BirthdayListRow({ item }) {
       leading={<ContactAvatar person={person} />}
       title={person.displayName}
       subtitle={joinDetails(
-        formatDate(startDate),
+        formatShortDate(startDate, { withWeekday: false }),
         formatRelativeDays(countDaysBetween(today, startDate)),
       )}
       trailing={!isCompact && ageBadge}

@@ -26,8 +26,8 @@ function EmptyAgenda({ agenda, onReset }) {
   const lastDate = formatDate(addDays(agenda.range.endDate, -1), { withYear: true });
   return (
     <EmptyState
-      title="Rien de prévu"
-      message={`Cette catégorie est vide jusqu’au ${lastDate}.`}
+      title="Rien à afficher"
+      message={`Almacoq ne voit rien dans cette catégorie d’ici au ${lastDate}.`}
       actionLabel="Tout afficher"
       onAction={onReset}
     />

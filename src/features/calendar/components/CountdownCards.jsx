@@ -18,11 +18,13 @@ function CountdownCard({ overline, title, note, dayCount, icon, isFilled = false
       onPress={onPress}
       className={`min-h-[124px] flex-1 justify-between gap-2 overflow-hidden rounded-card border p-4 active:opacity-60 ${isFilled ? "border-brand bg-brand" : "border-border bg-surface"}`}
     >
-      <View
-        className={`absolute -bottom-1 right-1 rotate-12 ${isFilled ? "opacity-20" : "opacity-10"}`}
-      >
-        <Icon icon={icon} color={color} size={68} strokeWidth={1.5} />
-      </View>
+      {dayCount !== undefined && (
+        <View
+          className={`absolute -bottom-1 right-1 rotate-12 ${isFilled ? "opacity-20" : "opacity-10"}`}
+        >
+          <Icon icon={icon} color={color} size={68} strokeWidth={1.5} />
+        </View>
+      )}
       <View>
         <Typography
           variant="caption"

@@ -1,5 +1,5 @@
 import { parseIsoDate } from "../../../shared/lib/civilDate";
-import { formatCount, formatList } from "../../../shared/lib/frenchText";
+import { formatList } from "../../../shared/lib/frenchText";
 import { formatAge } from "../../birthdays/lib/birthdayTexts";
 import { listSaintFirstNames } from "../../saints/lib/saintDays";
 
@@ -10,12 +10,13 @@ function getShortName({ firstName, displayName }) {
 }
 
 function describeBirthdays(birthdays) {
-  if (birthdays.length > 2)
-    return `${formatCount(birthdays.length, "proche")} fêtent leur anniversaire`;
+  if (birthdays.length > 2) return `${birthdays.length}\u00a0proches fêtent leur anniversaire`;
   const names = formatList(birthdays.map(({ person }) => getShortName(person)));
   if (birthdays.length === 2) return `${names} fêtent leur anniversaire`;
   const [{ age }] = birthdays;
-  return age === null ? `${names} fête son anniversaire` : `${names} a ${formatAge(age)}`;
+  return age === null
+    ? `${names} fête son anniversaire`
+    : `${names} a ${formatAge(age).replace(" ", "\u00a0")}`;
 }
 
 /** Returns the mascot's `pose` and sentence (`before`, `emphasis`, `after`) for `today` and its `items`. */

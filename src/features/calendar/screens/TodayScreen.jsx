@@ -7,6 +7,7 @@ import { MascotMessage } from "../../../shared/components/MascotMessage";
 import { Screen } from "../../../shared/components/Screen";
 import { ScreenHeader } from "../../../shared/components/ScreenHeader";
 import { SectionedList } from "../../../shared/components/SectionedList";
+import { useIsCompactLayout } from "../../../shared/hooks/useIsCompactLayout";
 import { useThemeColors } from "../../../shared/hooks/useTheme";
 import { useToday } from "../../../shared/hooks/useToday";
 import { getIsoWeek, parseIsoDate } from "../../../shared/lib/civilDate";
@@ -35,6 +36,7 @@ function DashedRule() {
 
 export function TodayScreen({ navigation }) {
   const today = useToday();
+  const isCompact = useIsCompactLayout();
   const { items, calendarAccess, contactsAccess } = useCalendarItems(getDayRange(today));
   const rows = useMemo(
     () =>
@@ -74,7 +76,7 @@ export function TodayScreen({ navigation }) {
     <Screen isTab>
       <ScreenHeader
         overline={`${capitalizeText(formatWeekday(today))} · semaine ${getIsoWeek(today)}`}
-        title={formatDate(today, { withYear: true })}
+        title={formatDate(today, { withYear: !isCompact })}
       >
         <IconButton
           icon={Search}

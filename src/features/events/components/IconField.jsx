@@ -10,7 +10,7 @@ export function IconField({ icon, error, ...entryProps }) {
         <View className="h-11 justify-center">
           <Icon icon={icon} color="secondaryText" size={20} />
         </View>
-        <TextEntry {...entryProps} />
+        <TextEntry className="max-h-40 font-app-regular text-body" {...entryProps} />
       </View>
       <FieldError message={error} />
     </View>

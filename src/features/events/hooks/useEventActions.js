@@ -1,21 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { showDialog } from "../../../shared/stores/dialogStore";
-import { showToast } from "../../../shared/stores/toastStore";
 import { getEventTitle } from "../lib/eventItems";
 import { useEventMutation } from "../queries/useEventMutation";
 
 /** Editing and deleting `event`. A series opens in the system calendar, because the module can rewrite all of it. */
-export function useEventActions(event) {
+export function useEventActions(event, onDeleted) {
   const navigation = useNavigation();
   const mutation = useEventMutation();
 
   function openInSystemCalendar() {
     mutation.run((calendarStore) => calendarStore.openEvent(event));
-  }
-
-  function leaveAfterDeletion() {
-    showToast("Événement supprimé");
-    navigation.goBack();
   }
 
   function confirmDeletion() {
@@ -27,10 +21,7 @@ export function useEventActions(event) {
           label: "Supprimer",
           variant: "destructive",
           onPress: () =>
-            mutation.run(
-              (calendarStore) => calendarStore.deleteEvent(event.id),
-              leaveAfterDeletion,
-            ),
+            mutation.run((calendarStore) => calendarStore.deleteEvent(event.id), onDeleted),
         },
       ],
     });

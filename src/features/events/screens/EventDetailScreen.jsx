@@ -4,6 +4,7 @@ import Lock from "lucide-react-native/icons/lock";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Pencil from "lucide-react-native/icons/pencil";
 import Repeat from "lucide-react-native/icons/repeat";
+import { useState } from "react";
 import { Banner } from "../../../shared/components/Banner";
 import { Button } from "../../../shared/components/Button";
 import { CalendarAccessBanner } from "../../../shared/components/CalendarAccessBanner";
@@ -22,15 +23,16 @@ import { ScreenHeader } from "../../../shared/components/ScreenHeader";
 import { SectionTitle } from "../../../shared/components/SectionTitle";
 import { Typography } from "../../../shared/components/Typography";
 import { useCalendars } from "../../../shared/queries/useCalendars";
+import { showToast } from "../../../shared/stores/toastStore";
 import { getEventIcon } from "../components/EventTile";
 import { useEventActions } from "../hooks/useEventActions";
 import { getEventTitle } from "../lib/eventItems";
 import { describeSchedule } from "../lib/eventTexts";
 import { useEvent } from "../queries/useEvent";
 
-function EventDetail({ event, access }) {
+function EventDetail({ event, access, onDeleted }) {
   const calendar = useCalendars().calendars.find(({ id }) => id === event.calendarId);
-  const { editEvent, deleteEvent, isPending, hasFailed } = useEventActions(event);
+  const { editEvent, deleteEvent, isPending, hasFailed } = useEventActions(event, onDeleted);
   const { dates, times } = describeSchedule(event);
   const isWritable = calendar?.isWritable ?? false;
 
@@ -98,11 +100,21 @@ function EventDetail({ event, access }) {
 }
 
 export function EventDetailScreen({ navigation, route }) {
-  const { event, access } = useEvent(route.params.event);
+  const { event: currentEvent, access } = useEvent(route.params.event);
+  // A deleted event stays on display while the screen slides out.
+  const [deletedEvent, setDeletedEvent] = useState(null);
+  const event = deletedEvent ?? currentEvent;
+
+  function leaveAfterDeletion() {
+    setDeletedEvent(event);
+    showToast("Événement supprimé");
+    navigation.goBack();
+  }
+
   return (
     <Screen background="groupedBackground">
       {event ? (
-        <EventDetail event={event} access={access} />
+        <EventDetail event={event} access={access} onDeleted={leaveAfterDeletion} />
       ) : (
         <>
           <ScreenHeader />

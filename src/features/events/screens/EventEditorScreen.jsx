@@ -1,6 +1,7 @@
 import Calendar from "lucide-react-native/icons/calendar";
 import MapPin from "lucide-react-native/icons/map-pin";
 import TextAlignStart from "lucide-react-native/icons/text-align-start";
+import { useRef, useState } from "react";
 import { Banner } from "../../../shared/components/Banner";
 import { Button } from "../../../shared/components/Button";
 import { CalendarAccessBanner } from "../../../shared/components/CalendarAccessBanner";
@@ -54,10 +55,24 @@ export function EventEditorScreen({ route }) {
     onChangeText: (text) => setDraft({ ...draft, [field]: text }),
   });
 
+  // iOS does not scroll to a focused multiline field when the keyboard shrinks the form.
+  const bodyRef = useRef(null);
+  const [isLastCardFocused, setIsLastCardFocused] = useState(false);
+  const lastCardProps = {
+    onFocus: () => setIsLastCardFocused(true),
+    onBlur: () => setIsLastCardFocused(false),
+  };
+  const revealLastCard = () => isLastCardFocused && bodyRef.current.scrollToEnd();
+
   return (
     <Screen background="groupedBackground">
       <ScreenHeader title={isUpdate ? "Modifier l’événement" : "Nouvel événement"} />
-      <ScreenBody className="gap-2.5">
+      <ScreenBody
+        ref={bodyRef}
+        className="gap-2.5"
+        onLayout={revealLastCard}
+        onContentSizeChange={revealLastCard}
+      >
         <TitleField label="Titre" autoFocus={!isUpdate} {...getTextProps("title")} />
         <ScheduleFields draft={draft} errors={errors} onChange={setDraft} />
         <Card>
@@ -73,6 +88,7 @@ export function EventEditorScreen({ route }) {
             icon={MapPin}
             label="Lieu"
             returnKeyType="done"
+            {...lastCardProps}
             {...getTextProps("location")}
           />
           <IconField
@@ -80,6 +96,7 @@ export function EventEditorScreen({ route }) {
             label="Notes"
             multiline
             textAlignVertical="top"
+            {...lastCardProps}
             {...getTextProps("notes")}
           />
         </Card>

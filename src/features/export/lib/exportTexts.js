@@ -1,7 +1,7 @@
 import { formatCount, joinDetails } from "../../../shared/lib/frenchText";
 import { PERMISSION_DENIED } from "../../../shared/lib/serviceError";
 
-const CATEGORY_LABELS = {
+export const CATEGORY_LABELS = {
   feast: "Fêtes",
   school: "Vacances scolaires",
   nameday: "Prénoms",
@@ -25,7 +25,7 @@ export function formatScope({ category, label }) {
 export function formatExportCounts({ added, skipped, failed }) {
   return joinDetails(
     formatCount(added, "ajouté"),
-    formatCount(skipped, "déjà présent"),
+    skipped > 0 && formatCount(skipped, "déjà présent"),
     failed > 0 && formatCount(failed, "échec"),
   );
 }

@@ -11,12 +11,12 @@ import { Screen } from "../../../shared/components/Screen";
 import { ScreenBody } from "../../../shared/components/ScreenBody";
 import { ScreenFooter } from "../../../shared/components/ScreenFooter";
 import { ScreenHeader } from "../../../shared/components/ScreenHeader";
-import { formatCount } from "../../../shared/lib/frenchText";
+import { formatCount, joinDetails } from "../../../shared/lib/frenchText";
 import { useCalendars } from "../../../shared/queries/useCalendars";
 import { RemovalSheet } from "../components/RemovalSheet";
 import { useExportRemoval } from "../hooks/useExportRemoval";
 import { getScopeKey } from "../lib/exportRecords";
-import { formatScope } from "../lib/exportTexts";
+import { CATEGORY_LABELS, formatScope } from "../lib/exportTexts";
 import { useExportedScopes } from "../queries/useExportedScopes";
 
 function ExportList({ exportedScopes, onRemove }) {
@@ -30,8 +30,11 @@ function ExportList({ exportedScopes, onRemove }) {
           <Row
             key={getScopeKey(exported.scope)}
             leading={<IconTile icon={CalendarCheck} />}
-            title={formatScope(exported.scope)}
-            subtitle={formatCount(exported.recordCount, "événement")}
+            title={CATEGORY_LABELS[exported.scope.category]}
+            subtitle={joinDetails(
+              exported.scope.label,
+              formatCount(exported.recordCount, "événement"),
+            )}
             action={
               <IconButton
                 icon={Trash}

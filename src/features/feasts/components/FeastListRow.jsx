@@ -47,7 +47,11 @@ export const FeastListRow = memo(function FeastListRow({ item, onEditReminder })
   return (
     <Row
       leading={
-        <DateColumn date={item.startDate} color={isVisible ? visibleDateColor : "secondaryText"} />
+        <DateColumn
+          hasMonth
+          date={item.startDate}
+          color={isVisible ? visibleDateColor : "secondaryText"}
+        />
       }
       title={item.title}
       titleColor={isVisible ? "text" : "secondaryText"}

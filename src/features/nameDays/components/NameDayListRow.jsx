@@ -19,7 +19,14 @@ export function NameDayListRow({ entry, showsPeopleFirst }) {
 
   return (
     <Row
-      leading={<DateColumn date={date} color={date === today ? "accent" : "text"} />}
+      leading={
+        <DateColumn
+          hasMonth
+          hasWeekday={false}
+          date={date}
+          color={date === today ? "accent" : "text"}
+        />
+      }
       title={showsPeopleFirst ? peopleText : names.join(", ")}
       titleLines={6}
       subtitle={showsPeopleFirst ? undefined : peopleText}

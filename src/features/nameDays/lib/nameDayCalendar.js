@@ -8,6 +8,10 @@ import nameDays from "../data/nameDays.json";
 import { findNameDays, normalizeFirstName } from "./nameMatching";
 
 const MAX_UNGROUPED_PEOPLE = 3;
+const PRIMARY_FIRST_NAME_DAYS = [
+  ...nameDays.filter(({ isPrimary }) => isPrimary),
+  ...nameDays.filter(({ isPrimary }) => !isPrimary),
+];
 
 const groupPeopleByFirstName = memoizeByReference((contacts) => {
   const namedContacts = contacts.filter(
@@ -46,7 +50,7 @@ function listSortedPeople(matches = []) {
 /** Returns `[{ key, date, names, customEntries, people }]` for the days in `range` that have a name. */
 export function listNameDayEntries(range, matches, customNameDays) {
   const matchesByDate = groupByObservedDate(matches, range);
-  return [...groupByObservedDate([...customNameDays, ...nameDays], range)].map(
+  return [...groupByObservedDate([...customNameDays, ...PRIMARY_FIRST_NAME_DAYS], range)].map(
     ([date, entries]) => ({
       key: date,
       date,

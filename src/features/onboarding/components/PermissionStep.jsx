@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { View } from "react-native";
 import { Button } from "../../../shared/components/Button";
 import { IconTile } from "../../../shared/components/IconTile";
 import { MascotMessage } from "../../../shared/components/MascotMessage";
@@ -19,17 +20,19 @@ export function PermissionStep({ step, onNext }) {
 
   return (
     <>
-      <ScreenBody className="gap-4">
+      <ScreenBody className="justify-center gap-6">
         <MascotMessage pose={step.pose} overline={step.overline} sentence={step.sentence} />
-        {step.benefits.map(({ icon, tone, title, subtitle }) => (
-          <Row
-            key={title}
-            leading={<IconTile icon={icon} tone={tone} />}
-            title={title}
-            titleLines={4}
-            subtitle={subtitle}
-          />
-        ))}
+        <View className="gap-3 rounded-card border border-border p-4">
+          {step.benefits.map(({ icon, tone, title, subtitle }) => (
+            <Row
+              key={title}
+              leading={<IconTile icon={icon} tone={tone} />}
+              title={title}
+              titleLines={4}
+              subtitle={subtitle}
+            />
+          ))}
+        </View>
       </ScreenBody>
       <ScreenFooter>
         <Button label={step.actionLabel} disabled={isRequesting} onPress={requestPermission} />

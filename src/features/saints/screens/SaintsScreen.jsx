@@ -38,7 +38,14 @@ export function SaintsScreen() {
     ({ item, date }) => (
       <SaintItemRow
         item={item}
-        leading={<DateColumn date={date} color={date === today ? "accent" : "text"} />}
+        leading={
+          <DateColumn
+            hasMonth
+            hasWeekday={false}
+            date={date}
+            color={date === today ? "accent" : "text"}
+          />
+        }
       />
     ),
     [today],
