@@ -6,8 +6,20 @@ import { device, insertEvent, resetDevice } from "../support/mockExpoCalendar";
 jest.mock("expo-calendar", () => require("../support/mockExpoCalendar").rootApi);
 jest.mock("expo-calendar/legacy", () => require("../support/mockExpoCalendar").legacyApi);
 
-const NATIONAL_DAY = { calendarId: "1", title: "Fête nationale", allDay: true, startDate: "2027-07-14", endDate: "2027-07-15" };
-const DENTIST = { title: "Dentiste", startDate: "2027-05-11T10:00", endDate: "2027-05-11T10:30", notes: "Carte Vitale", alarms: [{ relativeOffset: -15 }] };
+const NATIONAL_DAY = {
+  calendarId: "1",
+  title: "Fête nationale",
+  allDay: true,
+  startDate: "2027-07-14",
+  endDate: "2027-07-15",
+};
+const DENTIST = {
+  title: "Dentiste",
+  startDate: "2027-05-11T10:00",
+  endDate: "2027-05-11T10:30",
+  notes: "Carte Vitale",
+  alarms: [{ relativeOffset: -15 }],
+};
 let store;
 
 beforeEach(() => {
@@ -20,21 +32,32 @@ test("writes an all-day event in the platform's convention", async () => {
   const { startDate, endDate, timeZone } = device.events[0];
   expect({ startDate, endDate, timeZone }).toEqual(
     Platform.select({
-      android: { startDate: "2027-07-14T00:00:00.000Z", endDate: "2027-07-15T00:00:00.000Z", timeZone: "UTC" },
-      ios: { startDate: new Date("2027-07-14T00:00").toISOString(), endDate: new Date("2027-07-14T23:59:59").toISOString() },
+      android: {
+        startDate: "2027-07-14T00:00:00.000Z",
+        endDate: "2027-07-15T00:00:00.000Z",
+        timeZone: "UTC",
+      },
+      ios: {
+        startDate: new Date("2027-07-14T00:00").toISOString(),
+        endDate: new Date("2027-07-14T23:59:59").toISOString(),
+      },
     }),
   );
 });
 
 test("reads an all-day event on its own day only", async () => {
   await store.createEvent(NATIONAL_DAY);
-  const eventLists = await Promise.all(["2027-07-13", "2027-07-14", "2027-07-15"].map((date) => store.listEvents(getDayRange(date))));
+  const eventLists = await Promise.all(
+    ["2027-07-13", "2027-07-14", "2027-07-15"].map((date) => store.listEvents(getDayRange(date))),
+  );
   expect(eventLists).toMatchObject([[], [{ startDate: "2027-07-14", endDate: "2027-07-15" }], []]);
 });
 
 test("returns an event that crosses the edge of the range", async () => {
   await store.createEvent({ ...NATIONAL_DAY, startDate: "2027-07-28", endDate: "2027-08-05" });
-  expect(await store.listEvents(getDayRange("2027-08-01"))).toMatchObject([{ startDate: "2027-07-28", endDate: "2027-08-05" }]);
+  expect(await store.listEvents(getDayRange("2027-08-01"))).toMatchObject([
+    { startDate: "2027-07-28", endDate: "2027-08-05" },
+  ]);
 });
 
 test("an event that ends at midnight is not on the next day", async () => {
@@ -50,7 +73,9 @@ test("a range of six years returns each event once", async () => {
 });
 
 test("never runs two calendar calls at once", async () => {
-  await Promise.all(["2027-01", "2027-02", "2027-03"].map((monthKey) => store.listEvents(getMonthRange(monthKey))));
+  await Promise.all(
+    ["2027-01", "2027-02", "2027-03"].map((monthKey) => store.listEvents(getMonthRange(monthKey))),
+  );
   expect(device.maxActiveCallCount).toBe(1);
 });
 
@@ -72,11 +97,19 @@ test("an emptied field is cleared with null", async () => {
 test("switching to all-day resends the dates and the time zone", async () => {
   await store.updateEvent(insertEvent(DENTIST).id, { schedule: NATIONAL_DAY });
   expect(device.updates[0].timeZone).toBe(Platform.select({ android: "UTC", ios: null }));
-  expect(await store.findEvent("1")).toMatchObject({ allDay: true, startDate: "2027-07-14", endDate: "2027-07-15" });
+  expect(await store.findEvent("1")).toMatchObject({
+    allDay: true,
+    startDate: "2027-07-14",
+    endDate: "2027-07-15",
+  });
 });
 
 test("switching to a timed event restores the device's time zone", async () => {
-  const schedule = { allDay: false, startTime: Date.parse("2027-07-14T10:00"), endTime: Date.parse("2027-07-14T11:00") };
+  const schedule = {
+    allDay: false,
+    startTime: Date.parse("2027-07-14T10:00"),
+    endTime: Date.parse("2027-07-14T11:00"),
+  };
   await store.updateEvent(await store.createEvent(NATIONAL_DAY), { schedule });
   expect(device.updates[0].timeZone).toBe(process.env.TZ);
 });
@@ -94,15 +127,22 @@ test("deleting a missing event resolves", async () => {
   await expect(store.deleteEvent("404")).resolves.toBeUndefined();
 });
 
-test.each([{ recurrenceRule: { frequency: "weekly" } }, { originalId: "9" }, { isDetached: true }])("refuses to delete an event with %j", async (fields) => {
-  await expect(store.deleteEvent(insertEvent({ ...DENTIST, ...fields }).id)).rejects.toMatchObject({ code: "unavailable" });
-  expect(device.events).toHaveLength(1);
-});
+test.each([{ recurrenceRule: { frequency: "weekly" } }, { originalId: "9" }, { isDetached: true }])(
+  "refuses to delete an event with %j",
+  async (fields) => {
+    await expect(
+      store.deleteEvent(insertEvent({ ...DENTIST, ...fields }).id),
+    ).rejects.toMatchObject({ code: "unavailable" });
+    expect(device.events).toHaveLength(1);
+  },
+);
 
 test("opens the listed occurrence in the system calendar", async () => {
   insertEvent(DENTIST);
   await store.openEvent(await store.findEvent("1"));
-  expect(device.openedEvents).toEqual([{ id: "1", instanceStartDate: new Date("2027-05-11T10:00").toISOString() }]);
+  expect(device.openedEvents).toEqual([
+    { id: "1", instanceStartDate: new Date("2027-05-11T10:00").toISOString() },
+  ]);
 });
 
 test("an unsynchronized calendar is writable on iOS only", async () => {
@@ -110,7 +150,10 @@ test("an unsynchronized calendar is writable on iOS only", async () => {
   expect((await store.listCalendars())[0].isWritable).toBe(Platform.OS === "ios");
 });
 
-test.each([{ type: "birthdays" }, { ownerAccount: "addressbook#contacts@group.v.calendar.google.com" }])("recognizes the birthday calendar %j", async (fields) => {
+test.each([
+  { type: "birthdays" },
+  { ownerAccount: "addressbook#contacts@group.v.calendar.google.com" },
+])("recognizes the birthday calendar %j", async (fields) => {
   Object.assign(device.calendars[0], fields);
   expect((await store.listCalendars())[0].isBirthdayCalendar).toBe(true);
 });
@@ -122,7 +165,9 @@ test("a device without calendars lists none", async () => {
 
 test("creates a local calendar that its owner can write to", async () => {
   await store.createLocalCalendar();
-  expect(device.createdCalendars).toMatchObject([{ accessLevel: "owner", source: { isLocalAccount: true, name: "Almacoq" } }]);
+  expect(device.createdCalendars).toMatchObject([
+    { accessLevel: "owner", source: { isLocalAccount: true, name: "Almacoq" } },
+  ]);
 });
 
 test.each([
@@ -135,7 +180,9 @@ test.each([
 
 test("rejects with permission_denied without the permission", async () => {
   device.permission = { status: "denied", canAskAgain: false };
-  await expect(store.createEvent(NATIONAL_DAY)).rejects.toMatchObject({ code: "permission_denied" });
+  await expect(store.createEvent(NATIONAL_DAY)).rejects.toMatchObject({
+    code: "permission_denied",
+  });
 });
 
 test.each([

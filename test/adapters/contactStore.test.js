@@ -3,7 +3,14 @@ import { Platform } from "react-native";
 import { createContactStore } from "../../src/app/services/contactStore";
 
 jest.mock("expo-contacts/legacy", () => ({
-  Fields: { Birthday: "birthday", FirstName: "firstName", Image: "image", ImageAvailable: "imageAvailable", Name: "name", PhoneNumbers: "phoneNumbers" },
+  Fields: {
+    Birthday: "birthday",
+    FirstName: "firstName",
+    Image: "image",
+    ImageAvailable: "imageAvailable",
+    Name: "name",
+    PhoneNumbers: "phoneNumbers",
+  },
   getContactsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   presentFormAsync: jest.fn(),
@@ -33,11 +40,19 @@ function withRawBirthdays(...values) {
 }
 
 test("converts the 0-based month", async () => {
-  expect((await readContact({ birthday: { month: 0, day: 20 } })).birthday).toEqual({ day: 20, month: 1, year: null });
+  expect((await readContact({ birthday: { month: 0, day: 20 } })).birthday).toEqual({
+    day: 20,
+    month: 1,
+    year: null,
+  });
 });
 
 test("drops a placeholder year", async () => {
-  expect((await readContact({ birthday: { month: 6, day: 9, year: 1604 } })).birthday).toEqual({ day: 9, month: 7, year: null });
+  expect((await readContact({ birthday: { month: 6, day: 9, year: 1604 } })).birthday).toEqual({
+    day: 9,
+    month: 7,
+    year: null,
+  });
 });
 
 test("ignores a birthday without a day", async () => {
@@ -45,20 +60,32 @@ test("ignores a birthday without a day", async () => {
 });
 
 test("prefers Android's raw 29 February to its parsed 1 March", async () => {
-  const contact = await readContact({ birthday: { month: 2, day: 1 }, ...withRawBirthdays("--02-29") });
+  const contact = await readContact({
+    birthday: { month: 2, day: 1 },
+    ...withRawBirthdays("--02-29"),
+  });
   expect(contact.birthday).toEqual({ day: 29, month: 2, year: null });
 });
 
 test("prefers the raw birthday that has a year", async () => {
-  expect((await readContact(withRawBirthdays("--0512", "19900512"))).birthday).toEqual({ day: 12, month: 5, year: 1990 });
+  expect((await readContact(withRawBirthdays("--0512", "19900512"))).birthday).toEqual({
+    day: 12,
+    month: 5,
+    year: 1990,
+  });
 });
 
 test("does not take an anniversary for a birthday", async () => {
-  expect((await readContact({ rawDates: [{ type: "anniversary", value: "2015-06-20" }] })).birthday).toBeNull();
+  expect(
+    (await readContact({ rawDates: [{ type: "anniversary", value: "2015-06-20" }] })).birthday,
+  ).toBeNull();
 });
 
 test("one unreadable date among 1,500 costs no other contact", async () => {
-  const store = createStoreWith(withRawBirthdays("vers Noël"), ...Array(1499).fill(withRawBirthdays("1990-05-12")));
+  const store = createStoreWith(
+    withRawBirthdays("vers Noël"),
+    ...Array(1499).fill(withRawBirthdays("1990-05-12")),
+  );
   const contacts = await store.listContacts();
   expect(contacts.filter((contact) => contact.birthday !== null)).toHaveLength(1499);
   expect(contacts[0].unreadableBirthday).toBe("vers Noël");
@@ -76,7 +103,13 @@ test.each([
 
 test("lists in one unpaged call, with photos on Android only", async () => {
   await createStoreWith({}).listContacts();
-  const fields = ["name", "firstName", "birthday", "imageAvailable", ...Platform.select({ android: ["image"], ios: [] })];
+  const fields = [
+    "name",
+    "firstName",
+    "birthday",
+    "imageAvailable",
+    ...Platform.select({ android: ["image"], ios: [] }),
+  ];
   expect(Contacts.getContactsAsync.mock.calls).toEqual([[{ fields }]]);
 });
 
@@ -84,13 +117,20 @@ test("a photo costs a query for its contact on iOS, and none on Android", async 
   const store = createStoreWith({}, { imageAvailable: true, image: { uri: "file:///1.png" } });
   await store.listContacts();
   expect(await store.getPhotoUri("1")).toBe("file:///1.png");
-  expect(Contacts.getContactsAsync.mock.calls.slice(1)).toEqual(Platform.select({ android: [], ios: [[{ id: ["1"], fields: ["image"] }]] }));
+  expect(Contacts.getContactsAsync.mock.calls.slice(1)).toEqual(
+    Platform.select({ android: [], ios: [[{ id: ["1"], fields: ["image"] }]] }),
+  );
 });
 
 test("lists the distinct numbers of merged contacts, with French labels", async () => {
   const store = createStoreWith(
     { phoneNumbers: [{ label: "mobile", number: "06 39 98 12 01" }] },
-    { phoneNumbers: [{ label: "main", number: "+33639981201" }, { label: "work", number: "01 99 00 45 20" }] },
+    {
+      phoneNumbers: [
+        { label: "main", number: "+33639981201" },
+        { label: "work", number: "01 99 00 45 20" },
+      ],
+    },
   );
   expect(await store.listPhoneNumbers(["0", "1"])).toEqual([
     { label: "Mobile", number: "06 39 98 12 01" },
@@ -99,11 +139,17 @@ test("lists the distinct numbers of merged contacts, with French labels", async 
 });
 
 test("reports limited access", async () => {
-  Contacts.getPermissionsAsync.mockResolvedValue({ status: "granted", accessPrivileges: "limited" });
+  Contacts.getPermissionsAsync.mockResolvedValue({
+    status: "granted",
+    accessPrivileges: "limited",
+  });
   expect(await createContactStore().getPermission()).toBe("limited");
 });
 
 test("opens the system form with a French close button", async () => {
   await createContactStore().openContactForm("7");
-  expect(Contacts.presentFormAsync).toHaveBeenCalledWith("7", null, { allowsEditing: true, cancelButtonTitle: "Fermer" });
+  expect(Contacts.presentFormAsync).toHaveBeenCalledWith("7", null, {
+    allowsEditing: true,
+    cancelButtonTitle: "Fermer",
+  });
 });

@@ -1,4 +1,6 @@
-import NativeDateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from "@react-native-community/datetimepicker";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { DeviceDateTimePicker } from "../../src/app/services/DeviceDateTimePicker";
@@ -12,7 +14,15 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 const PICKED_VALUE = new Date("2027-05-11T18:30");
 
 function createPicker(onConfirm) {
-  return <DeviceDateTimePicker title="Heure" mode="time" value={new Date("2027-05-11T10:00")} onConfirm={onConfirm} onDismiss={jest.fn()} />;
+  return (
+    <DeviceDateTimePicker
+      title="Heure"
+      mode="time"
+      value={new Date("2027-05-11T10:00")}
+      onConfirm={onConfirm}
+      onDismiss={jest.fn()}
+    />
+  );
 }
 
 const pickValue = Platform.select({

@@ -19,11 +19,18 @@ jest.mock("expo-notifications", () => ({
 
 const DATE = new Date("2027-05-12T09:00");
 const TARGET = { kind: "day", date: "2027-05-12" };
-const RESPONSE = { notification: { date: 1, request: { identifier: "reminder:2027-05-12", content: { data: { target: TARGET } } } } };
+const RESPONSE = {
+  notification: {
+    date: 1,
+    request: { identifier: "reminder:2027-05-12", content: { data: { target: TARGET } } },
+  },
+};
 
 beforeEach(() => {
   jest.useFakeTimers();
-  Object.values(Notifications).filter(jest.isMockFunction).forEach((mock) => mock.mockReset());
+  Object.values(Notifications)
+    .filter(jest.isMockFunction)
+    .forEach((mock) => mock.mockReset());
   Notifications.getPermissionsAsync.mockResolvedValue({ status: "granted" });
   Notifications.requestPermissionsAsync.mockResolvedValue({ status: "granted" });
 });
@@ -41,7 +48,10 @@ test("has the platform's capacity", () => {
 });
 
 test("schedules with a typed date trigger that carries the channel", async () => {
-  await createNotifier().schedule("reminder:2027-05-12", DATE, "Titre", "Texte", { channelId: "birthday", target: TARGET });
+  await createNotifier().schedule("reminder:2027-05-12", DATE, "Titre", "Texte", {
+    channelId: "birthday",
+    target: TARGET,
+  });
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: "reminder:2027-05-12",
     content: { title: "Titre", body: "Texte", sound: true, data: { target: TARGET } },
@@ -50,34 +60,51 @@ test("schedules with a typed date trigger that carries the channel", async () =>
 });
 
 test("refuses to schedule when notifications are disabled, even if `granted` is true", async () => {
-  Notifications.getPermissionsAsync.mockResolvedValue({ status: "denied", granted: true, canAskAgain: false });
-  await expect(createNotifier().schedule("id", DATE, "Titre", "Texte")).rejects.toMatchObject({ code: "permission_denied" });
+  Notifications.getPermissionsAsync.mockResolvedValue({
+    status: "denied",
+    granted: true,
+    canAskAgain: false,
+  });
+  await expect(createNotifier().schedule("id", DATE, "Titre", "Texte")).rejects.toMatchObject({
+    code: "permission_denied",
+  });
 });
 
 test("creates French channels before the prompt, on Android only", async () => {
   const channelNamesAtPrompt = [];
   Notifications.requestPermissionsAsync.mockImplementation(async () => {
-    channelNamesAtPrompt.push(...Notifications.setNotificationChannelAsync.mock.calls.map(([, { name }]) => name));
+    channelNamesAtPrompt.push(
+      ...Notifications.setNotificationChannelAsync.mock.calls.map(([, { name }]) => name),
+    );
     return { status: "granted" };
   });
   await createNotifier().requestPermission();
-  expect(channelNamesAtPrompt).toEqual(Platform.select({ android: ["Anniversaires", "Fêtes", "Autres rappels"], ios: [] }));
+  expect(channelNamesAtPrompt).toEqual(
+    Platform.select({ android: ["Anniversaires", "Fêtes", "Autres rappels"], ios: [] }),
+  );
 });
 
 test("shows notifications in the foreground", async () => {
   createNotifier();
   const [{ handleNotification }] = Notifications.setNotificationHandler.mock.calls[0];
-  expect(await handleNotification()).toMatchObject({ shouldShowBanner: true, shouldShowList: true });
+  expect(await handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldShowList: true,
+  });
 });
 
 test("lists the scheduled identifiers", async () => {
-  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([{ identifier: "reminder:2027-05-12" }]);
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
+    { identifier: "reminder:2027-05-12" },
+  ]);
   expect(await createNotifier().listScheduledIds()).toEqual(["reminder:2027-05-12"]);
 });
 
 test("reports the launching tap once when the listener receives it too", async () => {
   Notifications.getLastNotificationResponse.mockReturnValue(RESPONSE);
-  Notifications.addNotificationResponseReceivedListener.mockImplementation((listener) => listener(RESPONSE));
+  Notifications.addNotificationResponseReceivedListener.mockImplementation((listener) =>
+    listener(RESPONSE),
+  );
   expect(await collectTaps(createFakeStorage())).toEqual([TARGET]);
 });
 

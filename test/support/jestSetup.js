@@ -19,7 +19,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 // The test renderer has no native view handles, which the sheet library reports on every opening.
 const NATIVE_HANDLE_WARNING = "Couldn't find the scrollable node handle id!";
 const printWarning = console.warn;
-console.warn = (...parameters) => parameters[0] !== NATIVE_HANDLE_WARNING && printWarning(...parameters);
+console.warn = (...parameters) =>
+  parameters[0] !== NATIVE_HANDLE_WARNING && printWarning(...parameters);
 
 // React reports crashes, missing keys and state updates outside act() through console.error.
 beforeEach(() => {

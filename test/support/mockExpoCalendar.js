@@ -9,7 +9,17 @@ export const device = {};
 export function resetDevice() {
   Object.assign(device, {
     permission: { status: "granted", canAskAgain: true },
-    calendars: [{ id: "1", title: "Personnel", source: { name: "Compte" }, color: "#2F50DC", allowsModifications: true, isVisible: true, isSynced: true }],
+    calendars: [
+      {
+        id: "1",
+        title: "Personnel",
+        source: { name: "Compte" },
+        color: "#2F50DC",
+        allowsModifications: true,
+        isVisible: true,
+        isSynced: true,
+      },
+    ],
     events: [],
     updates: [],
     createdCalendars: [],
@@ -28,7 +38,9 @@ function createCodedError(code) {
 function storeDates({ allDay, startDate, endDate }) {
   const [start, end] = [new Date(startDate), new Date(endDate)];
   if (allDay && isAndroid) {
-    [start, end].forEach((date) => date.setTime(Math.floor(date / MILLISECONDS_PER_DAY) * MILLISECONDS_PER_DAY));
+    [start, end].forEach((date) =>
+      date.setTime(Math.floor(date / MILLISECONDS_PER_DAY) * MILLISECONDS_PER_DAY),
+    );
   } else if (allDay) {
     start.setHours(0, 0, 0, 0);
     end.setHours(23, 59, 59, 0);
@@ -37,7 +49,13 @@ function storeDates({ allDay, startDate, endDate }) {
 }
 
 export function insertEvent(details) {
-  const event = { id: String(device.events.length + 1), calendarId: "1", title: "", ...details, ...storeDates(details) };
+  const event = {
+    id: String(device.events.length + 1),
+    calendarId: "1",
+    title: "",
+    ...details,
+    ...storeDates(details),
+  };
   device.events.push(event);
   return event;
 }
@@ -50,8 +68,16 @@ async function listEvents(calendarIds, start, end) {
   device.activeCallCount -= 1;
 
   // iOS silently truncates a range to four years.
-  const lastTime = Math.min(end, isAndroid ? Infinity : start.getTime() + 4 * 365 * MILLISECONDS_PER_DAY);
-  return device.events.filter((event) => calendarIds.includes(event.calendarId) && new Date(event.startDate) <= lastTime && new Date(event.endDate) >= start);
+  const lastTime = Math.min(
+    end,
+    isAndroid ? Infinity : start.getTime() + 4 * 365 * MILLISECONDS_PER_DAY,
+  );
+  return device.events.filter(
+    (event) =>
+      calendarIds.includes(event.calendarId) &&
+      new Date(event.startDate) <= lastTime &&
+      new Date(event.endDate) >= start,
+  );
 }
 
 function wrapEvent(event) {
@@ -95,7 +121,8 @@ export const legacyApi = {
     return event;
   },
   async deleteEventAsync(eventId) {
-    if (isAndroid && !device.events.some(({ id }) => id === eventId)) throw createCodedError("E_EVENT_NOT_DELETED");
+    if (isAndroid && !device.events.some(({ id }) => id === eventId))
+      throw createCodedError("E_EVENT_NOT_DELETED");
     device.events = device.events.filter(({ id }) => id !== eventId);
   },
   openEventInCalendarAsync: async (parameters) => device.openedEvents.push(parameters),

@@ -25,16 +25,25 @@ test.each([
   expect(parseBirthday(text)).toEqual({ day, month, year });
 });
 
-test.each(["vers Noël", "", "1990", "1990-13-01", "31/04/1990", "12 jui 1990", "642470400000"])("rejects %j", (text) => {
-  expect(parseBirthday(text)).toBeNull();
-});
+test.each(["vers Noël", "", "1990", "1990-13-01", "31/04/1990", "12 jui 1990", "642470400000"])(
+  "rejects %j",
+  (text) => {
+    expect(parseBirthday(text)).toBeNull();
+  },
+);
 
 test("every spelling of a date gives that date", () => {
   fc.assert(
     fc.property(fc.integer({ min: 0, max: 45_000 }), (dayCount) => {
       const date = addDays("1900-01-01", dayCount);
       const { year, month, day } = parseIsoDate(date);
-      const spellings = [date, date.replace(/-/g, ""), `${day}/${month}/${year}`, `${day}.${month}.${year}`, formatDate(date, { withWeekday: true, withYear: true })];
+      const spellings = [
+        date,
+        date.replace(/-/g, ""),
+        `${day}/${month}/${year}`,
+        `${day}.${month}.${year}`,
+        formatDate(date, { withWeekday: true, withYear: true }),
+      ];
       for (const text of spellings) expect(parseBirthday(text)).toEqual({ year, month, day });
     }),
     PROPERTY_OPTIONS,

@@ -1,7 +1,16 @@
-import { listBirthdayItems, listNextBirthdayItems } from "../../src/features/birthdays/lib/birthdayItems";
-import { getNextBirthday, isMilestoneAge } from "../../src/features/birthdays/lib/birthdayOccurrences";
+import {
+  listBirthdayItems,
+  listNextBirthdayItems,
+} from "../../src/features/birthdays/lib/birthdayItems";
+import {
+  getNextBirthday,
+  isMilestoneAge,
+} from "../../src/features/birthdays/lib/birthdayOccurrences";
 import { listBirthdayPeople } from "../../src/features/birthdays/lib/birthdayPeople";
-import { findReferencedPerson, getPersonReference } from "../../src/features/birthdays/lib/personReferences";
+import {
+  findReferencedPerson,
+  getPersonReference,
+} from "../../src/features/birthdays/lib/personReferences";
 import { getYearRange } from "../../src/shared/lib/dateRanges";
 import { buildContact } from "../fakes/fakeContactStore";
 
@@ -27,40 +36,66 @@ test("18 and multiples of ten are milestones", () => {
 });
 
 test("the same name words in another order are one person", () => {
-  expect(listPeople(buildContact("Léa Martin", "1992-04-08"), buildContact("MARTIN Lea", "1992-04-08"))).toMatchObject([
-    { contactIds: ["Léa Martin", "MARTIN Lea"] },
-  ]);
+  expect(
+    listPeople(buildContact("Léa Martin", "1992-04-08"), buildContact("MARTIN Lea", "1992-04-08")),
+  ).toMatchObject([{ contactIds: ["Léa Martin", "MARTIN Lea"] }]);
 });
 
 test("a merged person takes the known year", () => {
-  expect(listPeople(buildContact("Léa Martin", "--04-08"), buildContact("Martin Léa", "1992-04-08"))).toMatchObject([{ birthday: { year: 1992 } }]);
+  expect(
+    listPeople(buildContact("Léa Martin", "--04-08"), buildContact("Martin Léa", "1992-04-08")),
+  ).toMatchObject([{ birthday: { year: 1992 } }]);
 });
 
 test("namesakes with conflicting years stay two people", () => {
-  expect(listPeople(buildContact("Léa Martin", "1992-04-08"), buildContact("Martin Léa", "1962-04-08"))).toHaveLength(2);
+  expect(
+    listPeople(buildContact("Léa Martin", "1992-04-08"), buildContact("Martin Léa", "1962-04-08")),
+  ).toHaveLength(2);
 });
 
 test("no birthday precedes the birth", () => {
-  expect(listBirthdayItems(getYearRange(2019), listPeople(buildContact("Inès", "2020-06-03")))).toEqual([]);
+  expect(
+    listBirthdayItems(getYearRange(2019), listPeople(buildContact("Inès", "2020-06-03"))),
+  ).toEqual([]);
 });
 
-test.each(["2027-02-28", "2027-03-01", "2028-02-28", "2028-02-29", "2028-03-01"])("each person is listed once from %s", (today) => {
-  const people = listPeople(buildContact("A", "--02-28"), buildContact("B", "--02-29"), buildContact("C", "--03-01"));
-  expect(listNextBirthdayItems(people, today).map(({ title }) => title).sort()).toEqual(["A", "B", "C"]);
-});
+test.each(["2027-02-28", "2027-03-01", "2028-02-28", "2028-02-29", "2028-03-01"])(
+  "each person is listed once from %s",
+  (today) => {
+    const people = listPeople(
+      buildContact("A", "--02-28"),
+      buildContact("B", "--02-29"),
+      buildContact("C", "--03-01"),
+    );
+    expect(
+      listNextBirthdayItems(people, today)
+        .map(({ title }) => title)
+        .sort(),
+    ).toEqual(["A", "B", "C"]);
+  },
+);
 
 describe("a stored reference", () => {
-  const reference = getPersonReference(listPeople(buildContact("Léa Martin", "1992-04-08", { id: "7" }))[0]);
+  const reference = getPersonReference(
+    listPeople(buildContact("Léa Martin", "1992-04-08", { id: "7" }))[0],
+  );
 
   test.each([
     ["a new id", buildContact("Léa Martin", "1992-04-08", { id: "99" })],
     ["a new last name", buildContact("Léa Durand", "1992-04-08", { id: "7" })],
     ["a corrected date", buildContact("Léa Martin", "1992-04-18", { id: "7" })],
   ])("follows the person after %s", (_change, contact) => {
-    expect(findReferencedPerson(listPeople(contact), reference).displayName).toBe(contact.displayName);
+    expect(findReferencedPerson(listPeople(contact), reference).displayName).toBe(
+      contact.displayName,
+    );
   });
 
   test("does not follow a reused id to a twin", () => {
-    expect(findReferencedPerson(listPeople(buildContact("Hugo Martin", "1992-04-08", { id: "7" })), reference)).toBeNull();
+    expect(
+      findReferencedPerson(
+        listPeople(buildContact("Hugo Martin", "1992-04-08", { id: "7" })),
+        reference,
+      ),
+    ).toBeNull();
   });
 });

@@ -1,4 +1,13 @@
-import { addDays, addMonths, countDaysBetween, getIsoWeek, getLocalDate, getLocalDateRange, getObservedDate, toLocalInstant } from "../../src/shared/lib/civilDate";
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  getIsoWeek,
+  getLocalDate,
+  getLocalDateRange,
+  getObservedDate,
+  toLocalInstant,
+} from "../../src/shared/lib/civilDate";
 import { splitRange } from "../../src/shared/lib/dateRanges";
 import { formatDate, formatDateRange, formatRelativeDays } from "../../src/shared/lib/frenchDates";
 
@@ -49,11 +58,15 @@ test("splits a range into consecutive parts", () => {
 });
 
 test("writes the first of the month as an ordinal", () => {
-  expect(formatDate("2027-05-01", { withWeekday: true, withYear: true })).toBe("samedi 1er mai 2027");
+  expect(formatDate("2027-05-01", { withWeekday: true, withYear: true })).toBe(
+    "samedi 1er mai 2027",
+  );
 });
 
 test("names both years of a range that crosses New Year", () => {
-  expect(formatDateRange({ startDate: "2027-12-25", endDate: "2028-01-02" })).toBe("du samedi 25 décembre 2027 au samedi 1er janvier 2028");
+  expect(formatDateRange({ startDate: "2027-12-25", endDate: "2028-01-02" })).toBe(
+    "du samedi 25 décembre 2027 au samedi 1er janvier 2028",
+  );
 });
 
 test.each([

@@ -36,9 +36,12 @@ test.each([
   expect(searchZones(query).map(({ zone }) => zone.id)).toEqual(expected);
 });
 
-test.each(["+32", "0032", "32", "+ 32", "+32 2 555 12 12", "belgique"])("%j finds Belgium only", (query) => {
-  expect(searchDialCodes(query).map(({ iso2 }) => iso2)).toEqual(["BE"]);
-});
+test.each(["+32", "0032", "32", "+ 32", "+32 2 555 12 12", "belgique"])(
+  "%j finds Belgium only",
+  (query) => {
+    expect(searchDialCodes(query).map(({ iso2 }) => iso2)).toEqual(["BE"]);
+  },
+);
 
 test("a country name matches without accents or hyphens", () => {
   expect(searchDialCodes("etats unis")[0].countryFr).toBe("États-Unis");

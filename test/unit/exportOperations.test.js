@@ -20,16 +20,31 @@ function createDevice() {
 /** Returns the options of a run that the user stops after `stopCount` items. */
 function createRunOptions(stopCount = Infinity) {
   const controller = new AbortController();
-  return { signal: controller.signal, onProgress: (count) => count >= stopCount && controller.abort() };
+  return {
+    signal: controller.signal,
+    onProgress: (count) => count >= stopCount && controller.abort(),
+  };
 }
 
 function runExport(device, { items = ITEMS, stopCount } = {}) {
   const clock = { now: () => new Date("2027-01-10T12:00") };
-  return exportItems({ ...device, clock, scope: SCOPE, items, calendarId: "personal", alarmOffsetMinutes: null, ...createRunOptions(stopCount) });
+  return exportItems({
+    ...device,
+    clock,
+    scope: SCOPE,
+    items,
+    calendarId: "personal",
+    alarmOffsetMinutes: null,
+    ...createRunOptions(stopCount),
+  });
 }
 
 function runRemoval(device, { stopCount } = {}) {
-  return removeExports({ ...device, exportedScopes: [{ scope: SCOPE, recordCount: ITEMS.length }], ...createRunOptions(stopCount) });
+  return removeExports({
+    ...device,
+    exportedScopes: [{ scope: SCOPE, recordCount: ITEMS.length }],
+    ...createRunOptions(stopCount),
+  });
 }
 
 function replaceEvent({ calendarStore }, eventId, changes) {
@@ -44,11 +59,17 @@ async function createExportedDevice() {
 
 test("an exported event is all-day and carries its marker", async () => {
   const { calendarStore } = await createExportedDevice();
-  expect(calendarStore.events.get("4")).toMatchObject({ title: "Saint Sylvain", allDay: true, notes: "Ajouté par Almacoq\n[almacoq:saint:2027-05-04]" });
+  expect(calendarStore.events.get("4")).toMatchObject({
+    title: "Saint Sylvain",
+    allDay: true,
+    notes: "Ajouté par Almacoq\n[almacoq:saint:2027-05-04]",
+  });
 });
 
 test("finds a marker that a server rewrote as HTML", () => {
-  expect(findExportedItemKey("Ajouté par Almacoq<br>\r\n[almacoq:saint:2027-05-04]")).toBe("saint:2027-05-04");
+  expect(findExportedItemKey("Ajouté par Almacoq<br>\r\n[almacoq:saint:2027-05-04]")).toBe(
+    "saint:2027-05-04",
+  );
 });
 
 test("an event deleted on the device is exported again", async () => {
@@ -122,21 +143,35 @@ describe("any interleaving of operations and failures", () => {
   /** Returns `device` with its call number `callIndex` failing, before or after it takes effect. */
   function injectFailure(device, { callIndex, takesEffect, code }) {
     let callCount = 0;
-    const wrapOperation = (operation) => async (...parameters) => {
-      if (callCount++ !== callIndex) return operation(...parameters);
-      if (takesEffect) await operation(...parameters);
-      throw new ServiceError(code, `injected at callIndex ${callIndex}`);
-    };
+    const wrapOperation =
+      (operation) =>
+      async (...parameters) => {
+        if (callCount++ !== callIndex) return operation(...parameters);
+        if (takesEffect) await operation(...parameters);
+        throw new ServiceError(code, `injected at callIndex ${callIndex}`);
+      };
     const wrapService = (service) =>
-      Object.fromEntries(Object.entries(service).map(([name, value]) => [name, typeof value === "function" ? wrapOperation(value) : value]));
-    return { calendarStore: wrapService(device.calendarStore), storage: wrapService(device.storage) };
+      Object.fromEntries(
+        Object.entries(service).map(([name, value]) => [
+          name,
+          typeof value === "function" ? wrapOperation(value) : value,
+        ]),
+      );
+    return {
+      calendarStore: wrapService(device.calendarStore),
+      storage: wrapService(device.storage),
+    };
   }
 
   const stepArbitrary = fc.record({
     type: fc.constantFrom("export", "export", "remove", "deleteOnDevice", "reuseId", "loseRecords"),
     stopCount: fc.integer({ min: 1, max: 8 }),
     eventIndex: fc.nat(4),
-    failure: fc.record({ callIndex: fc.nat(20), takesEffect: fc.boolean(), code: fc.constantFrom("unavailable", "permission_denied") }),
+    failure: fc.record({
+      callIndex: fc.nat(20),
+      takesEffect: fc.boolean(),
+      code: fc.constantFrom("unavailable", "permission_denied"),
+    }),
   });
 
   async function applyStep(device, userEvents, step) {
@@ -157,13 +192,20 @@ describe("any interleaving of operations and failures", () => {
       fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 14, size: "max" }), async (steps) => {
         const device = createDevice();
         const { events } = device.calendarStore;
-        const userEvents = new Map([["own", buildAllDayEvent("Saint Sylvain", "2027-05-04", "2027-05-05", { id: "own", notes: "" })]]);
+        const userEvents = new Map([
+          [
+            "own",
+            buildAllDayEvent("Saint Sylvain", "2027-05-04", "2027-05-05", { id: "own", notes: "" }),
+          ],
+        ]);
         events.set("own", userEvents.get("own"));
 
         for (const step of steps) await applyStep(device, userEvents, step);
         await runExport(device);
 
-        const itemKeys = [...events.values()].map(({ notes }) => findExportedItemKey(notes)).filter(Boolean);
+        const itemKeys = [...events.values()]
+          .map(({ notes }) => findExportedItemKey(notes))
+          .filter(Boolean);
         expect(itemKeys.sort()).toEqual(ITEMS.map(({ key }) => key));
         await runRemoval(device);
         expect(events).toEqual(userEvents);

@@ -9,7 +9,9 @@ function listItems(range, filter) {
 }
 
 function listPublicHolidayDates(year, filter) {
-  return listItems(getYearRange(year), filter).filter((item) => item.isPublicHoliday).map((item) => item.startDate.slice(5));
+  return listItems(getYearRange(year), filter)
+    .filter((item) => item.isPublicHoliday)
+    .map((item) => item.startDate.slice(5));
 }
 
 test.each([
@@ -43,11 +45,27 @@ test.each([
   ["ramadan-start", 2030, ["2030-01-05", "2030-12-26"]],
   ["slavery-remembrance", 2005, []],
 ])("%s in %i falls on %j", (feastId, year, expected) => {
-  expect(listFeastOccurrences(year).filter((occurrence) => occurrence.feastId === feastId).map(({ date }) => date)).toEqual(expected);
+  expect(
+    listFeastOccurrences(year)
+      .filter((occurrence) => occurrence.feastId === feastId)
+      .map(({ date }) => date),
+  ).toEqual(expected);
 });
 
 test("2027 has 11 public holidays, with Whit Monday but not Pentecost", () => {
-  expect(listPublicHolidayDates(2027)).toEqual(["01-01", "03-29", "05-01", "05-06", "05-08", "05-17", "07-14", "08-15", "11-01", "11-11", "12-25"]);
+  expect(listPublicHolidayDates(2027)).toEqual([
+    "01-01",
+    "03-29",
+    "05-01",
+    "05-06",
+    "05-08",
+    "05-17",
+    "07-14",
+    "08-15",
+    "11-01",
+    "11-11",
+    "12-25",
+  ]);
 });
 
 test.each([
@@ -57,7 +75,9 @@ test.each([
   ["wallis-et-futuna", ["04-28", "06-29", "07-29"]],
 ])("%s adds the public holidays %j", (zone, expected) => {
   const nationalDates = listPublicHolidayDates(2027);
-  expect(listPublicHolidayDates(2027, { zone }).filter((date) => !nationalDates.includes(date))).toEqual(expected);
+  expect(
+    listPublicHolidayDates(2027, { zone }).filter((date) => !nationalDates.includes(date)),
+  ).toEqual(expected);
 });
 
 test("an overseas feast is absent from other zones", () => {
@@ -65,24 +85,38 @@ test("an overseas feast is absent from other zones", () => {
 });
 
 test("Good Friday carries the Alsace-Moselle note", () => {
-  expect(listItems(getDayRange("2027-03-26"))).toMatchObject([{ isPublicHoliday: false, subtitle: "Férié en Alsace-Moselle" }]);
+  expect(listItems(getDayRange("2027-03-26"))).toMatchObject([
+    { isPublicHoliday: false, subtitle: "Férié en Alsace-Moselle" },
+  ]);
 });
 
 test("a feast that started in December is still listed in January", () => {
-  expect(listItems(getDayRange("2028-01-01")).map(({ title }) => title)).toEqual(["Hanoucca", "Jour de l’an"]);
+  expect(listItems(getDayRange("2028-01-01")).map(({ title }) => title)).toEqual([
+    "Hanoucca",
+    "Jour de l’an",
+  ]);
 });
 
 test("hiding a tradition leaves its public holidays", () => {
-  const items = listItems({ startDate: "2027-03-28", endDate: "2027-03-30" }, { hiddenTraditions: ["catholic", "civil"] });
+  const items = listItems(
+    { startDate: "2027-03-28", endDate: "2027-03-30" },
+    { hiddenTraditions: ["catholic", "civil"] },
+  );
   expect(items.map(({ title }) => title)).toEqual(["Lundi de Pâques"]);
 });
 
 test("only public holidays on a Tuesday or Thursday allow a long weekend", () => {
-  expect(listItems(getYearRange(2026)).filter(allowsLongWeekend).map((item) => item.startDate)).toEqual(["2026-01-01", "2026-05-14", "2026-07-14"]);
+  expect(
+    listItems(getYearRange(2026))
+      .filter(allowsLongWeekend)
+      .map((item) => item.startDate),
+  ).toEqual(["2026-01-01", "2026-05-14", "2026-07-14"]);
 });
 
 test("encodes a title into the Wikipedia URL", () => {
-  expect(buildWikipediaUrl("Fête du Travail?")).toBe("https://fr.wikipedia.org/wiki/F%C3%AAte_du_Travail%3F");
+  expect(buildWikipediaUrl("Fête du Travail?")).toBe(
+    "https://fr.wikipedia.org/wiki/F%C3%AAte_du_Travail%3F",
+  );
 });
 
 test.each([

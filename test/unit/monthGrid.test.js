@@ -21,11 +21,22 @@ test("a school break is a band that stays open between weeks", () => {
 });
 
 test("a day has one dot per kind", () => {
-  const items = ["event", "event", "birthday"].map((kind) => ({ kind, startDate: "2027-05-12", endDate: "2027-05-13" }));
-  expect(findDay(buildMonthWeeks("2027-05", items), "2027-05-12").dotKinds).toEqual(["birthday", "event"]);
+  const items = ["event", "event", "birthday"].map((kind) => ({
+    kind,
+    startDate: "2027-05-12",
+    endDate: "2027-05-13",
+  }));
+  expect(findDay(buildMonthWeeks("2027-05", items), "2027-05-12").dotKinds).toEqual([
+    "birthday",
+    "event",
+  ]);
 });
 
 test("an item longer than the page marks every day of the month", () => {
-  const weeks = buildMonthWeeks("2027-05", [{ kind: "event", startDate: "2020-01-01", endDate: "2030-01-01" }]);
-  expect(weeks.flatMap((week) => week.days).filter((day) => day.dotKinds.length > 0)).toHaveLength(31);
+  const weeks = buildMonthWeeks("2027-05", [
+    { kind: "event", startDate: "2020-01-01", endDate: "2030-01-01" },
+  ]);
+  expect(weeks.flatMap((week) => week.days).filter((day) => day.dotKinds.length > 0)).toHaveLength(
+    31,
+  );
 });

@@ -1,18 +1,39 @@
-import { createCustomNameDay, findCustomNameError } from "../../src/features/nameDays/lib/customNameValidation";
-import { listNameDayItems, listPersonalExportItems, matchContacts } from "../../src/features/nameDays/lib/nameDayCalendar";
+import {
+  createCustomNameDay,
+  findCustomNameError,
+} from "../../src/features/nameDays/lib/customNameValidation";
+import {
+  listNameDayItems,
+  listPersonalExportItems,
+  matchContacts,
+} from "../../src/features/nameDays/lib/nameDayCalendar";
 import { findNameDays } from "../../src/features/nameDays/lib/nameMatching";
 import { listSaintItems } from "../../src/features/saints/lib/saintDays";
 import { getDayRange, getYearRange } from "../../src/shared/lib/dateRanges";
 import { buildContact } from "../fakes/fakeContactStore";
 
 function listItemTitles(contacts) {
-  return listNameDayItems(getYearRange(2027), matchContacts(contacts, [])).map(({ title }) => title);
+  return listNameDayItems(getYearRange(2027), matchContacts(contacts, [])).map(
+    ({ title }) => title,
+  );
 }
 
 test.each([
   ["Jean", [[12, 27]]],
-  ["Jean-Baptiste", [[12, 27], [6, 24]]],
-  ["jean baptiste", [[12, 27], [6, 24]]],
+  [
+    "Jean-Baptiste",
+    [
+      [12, 27],
+      [6, 24],
+    ],
+  ],
+  [
+    "jean baptiste",
+    [
+      [12, 27],
+      [6, 24],
+    ],
+  ],
   ["Marie", [[8, 15]]],
   ["Lætitia", [[8, 18]]],
   [" HUGO❤️", [[4, 1]]],
@@ -23,11 +44,15 @@ test.each([
 });
 
 test("a custom entry replaces the table's date", () => {
-  expect(findNameDays("maelys", [{ firstName: "Maëlys", month: 8, day: 13 }])).toEqual([{ month: 8, day: 13 }]);
+  expect(findNameDays("maelys", [{ firstName: "Maëlys", month: 8, day: 13 }])).toEqual([
+    { month: 8, day: 13 },
+  ]);
 });
 
 test("a hyphenated custom name does not match its first part", () => {
-  expect(findNameDays("Marie", [{ firstName: "Marie-Lou", month: 3, day: 3 }])).toEqual([{ month: 8, day: 15 }]);
+  expect(findNameDays("Marie", [{ firstName: "Marie-Lou", month: 3, day: 3 }])).toEqual([
+    { month: 8, day: 15 },
+  ]);
 });
 
 test("a company has no name day", () => {
@@ -35,11 +60,18 @@ test("a company has no name day", () => {
 });
 
 test("duplicate contacts are celebrated once", () => {
-  expect(listItemTitles([buildContact("Hugo Rey"), buildContact("REY Hugo", null, { firstName: "Hugo" })])).toEqual(["Hugo Rey"]);
+  expect(
+    listItemTitles([
+      buildContact("Hugo Rey"),
+      buildContact("REY Hugo", null, { firstName: "Hugo" }),
+    ]),
+  ).toEqual(["Hugo Rey"]);
 });
 
 test("more than three people on one day are grouped", () => {
-  const contacts = ["Rey", "Roy", "Ruiz", "Roux"].map((lastName) => buildContact(`Hugo ${lastName}`));
+  const contacts = ["Rey", "Roy", "Ruiz", "Roux"].map((lastName) =>
+    buildContact(`Hugo ${lastName}`),
+  );
   expect(listItemTitles(contacts)).toEqual(["Hugo Rey, Hugo Roux et 2 autres"]);
 });
 
@@ -61,9 +93,13 @@ test.each([
 });
 
 test("the printed saint and the same liturgical celebration share one line", () => {
-  expect(listSaintItems(getDayRange("2027-04-25"))).toMatchObject([{ title: "Saint Marc", subtitle: "Fête" }]);
+  expect(listSaintItems(getDayRange("2027-04-25"))).toMatchObject([
+    { title: "Saint Marc", subtitle: "Fête" },
+  ]);
 });
 
 test("a different liturgical celebration is added with its rank", () => {
-  expect(listSaintItems(getDayRange("2027-05-30"))).toMatchObject([{ title: "Saint Ferdinand", subtitle: "Sainte Jeanne d’Arc · Mémoire" }]);
+  expect(listSaintItems(getDayRange("2027-05-30"))).toMatchObject([
+    { title: "Saint Ferdinand", subtitle: "Sainte Jeanne d’Arc · Mémoire" },
+  ]);
 });

@@ -3,8 +3,12 @@ import palettes from "../../src/shared/styles/palettes.json";
 const TONES = ["accent", "publicHoliday", "feast", "schoolHoliday", "birthday", "nameDay"];
 const BACKGROUNDS = ["surface", "groupedBackground"];
 const TEXT_PAIRS = [
-  ...TONES.flatMap((tone) => [...BACKGROUNDS, `${tone}Subtle`, "onAccent"].map((other) => [tone, other])),
-  ...["text", "secondaryText"].flatMap((text) => [...BACKGROUNDS, ...TONES.map((tone) => `${tone}Subtle`)].map((other) => [text, other])),
+  ...TONES.flatMap((tone) =>
+    [...BACKGROUNDS, `${tone}Subtle`, "onAccent"].map((other) => [tone, other]),
+  ),
+  ...["text", "secondaryText"].flatMap((text) =>
+    [...BACKGROUNDS, ...TONES.map((tone) => `${tone}Subtle`)].map((other) => [text, other]),
+  ),
   ["publicHoliday", "schoolHolidaySubtle"],
   ["onBrand", "brand"],
   ["accentSubtle", "text"],
@@ -23,5 +27,9 @@ function getContrast(colors) {
 }
 
 test.each(["light", "dark"])("text has a contrast of at least 4.5 in the %s theme", (scheme) => {
-  expect(TEXT_PAIRS.filter((tokens) => getContrast(tokens.map((token) => palettes[scheme][token])) < 4.5)).toEqual([]);
+  expect(
+    TEXT_PAIRS.filter(
+      (tokens) => getContrast(tokens.map((token) => palettes[scheme][token])) < 4.5,
+    ),
+  ).toEqual([]);
 });

@@ -34,18 +34,56 @@ const TABLES = [
     name: "school holidays",
     rows: schoolHolidays,
     getKey: (row) => row.id,
-    schema: object({ zone: text.oneOf(ZONES.map(({ id }) => id)), schoolYear: text.matches(/^\d{4}(-\d{4})?$/), label: text, start: date.required(), end: date.nullable() }),
+    schema: object({
+      zone: text.oneOf(ZONES.map(({ id }) => id)),
+      schoolYear: text.matches(/^\d{4}(-\d{4})?$/),
+      label: text,
+      start: date.required(),
+      end: date.nullable(),
+    }),
   },
-  { name: "saints", rows: saints, getKey: (row) => `${row.month}-${row.day}`, schema: withMonthDay({ name: text }) },
-  { name: "celebrations", rows: celebrations, getKey: (row) => row.name, schema: withMonthDay({ name: text, shortName: text, rank: text }) },
-  { name: "name days", rows: nameDays, getKey: (row) => `${row.firstName}:${row.month}-${row.day}`, schema: withMonthDay({ firstName: text, isPrimary: boolean().required() }) },
-  { name: "departments", rows: departments, getKey: (row) => row.code, schema: object({ name: text, region: text, prefecture: text, regionCapital: text }) },
-  { name: "dialling codes", rows: dialCodes, getKey: (row) => row.iso2, schema: object({ countryFr: text, code: text.matches(/^\+\d{1,3}$/) }) },
+  {
+    name: "saints",
+    rows: saints,
+    getKey: (row) => `${row.month}-${row.day}`,
+    schema: withMonthDay({ name: text }),
+  },
+  {
+    name: "celebrations",
+    rows: celebrations,
+    getKey: (row) => row.name,
+    schema: withMonthDay({ name: text, shortName: text, rank: text }),
+  },
+  {
+    name: "name days",
+    rows: nameDays,
+    getKey: (row) => `${row.firstName}:${row.month}-${row.day}`,
+    schema: withMonthDay({ firstName: text, isPrimary: boolean().required() }),
+  },
+  {
+    name: "departments",
+    rows: departments,
+    getKey: (row) => row.code,
+    schema: object({ name: text, region: text, prefecture: text, regionCapital: text }),
+  },
+  {
+    name: "dialling codes",
+    rows: dialCodes,
+    getKey: (row) => row.iso2,
+    schema: object({ countryFr: text, code: text.matches(/^\+\d{1,3}$/) }),
+  },
   {
     name: "useful links",
     rows: usefulLinks,
     getKey: (row) => row.id,
-    schema: object({ group: text, label: text, phone: string().matches(/^\d+$/).nullable(), url: string().matches(/^https:\/\//).nullable() }),
+    schema: object({
+      group: text,
+      label: text,
+      phone: string().matches(/^\d+$/).nullable(),
+      url: string()
+        .matches(/^https:\/\//)
+        .nullable(),
+    }),
   },
 ];
 
@@ -69,7 +107,9 @@ test("there are at least 60 feasts that are observed in every zone", () => {
 
 test("each first name has exactly one primary date", () => {
   const entriesByName = [...groupBy(nameDays, (entry) => entry.firstName).values()];
-  expect(entriesByName.filter((entries) => entries.filter((entry) => entry.isPrimary).length !== 1)).toEqual([]);
+  expect(
+    entriesByName.filter((entries) => entries.filter((entry) => entry.isPrimary).length !== 1),
+  ).toEqual([]);
 });
 
 test("each of the 101 departments has a school zone", () => {
@@ -81,7 +121,9 @@ test("all 13 zones have school holidays", () => {
 });
 
 test("a published school period lasts from 1 to 70 days", () => {
-  const lengths = schoolHolidays.filter(({ end }) => end !== null).map(({ start, end }) => countDaysBetween(start, end));
+  const lengths = schoolHolidays
+    .filter(({ end }) => end !== null)
+    .map(({ start, end }) => countDaysBetween(start, end));
   expect(lengths.filter((length) => length < 1 || length > 70)).toEqual([]);
 });
 
@@ -90,5 +132,7 @@ test("only Polynésie's two summers of 2025 overlap", () => {
     const previous = schoolHolidays[index - 1];
     return previous?.zone === period.zone && period.start < (previous.end ?? previous.start);
   });
-  expect(overlappingPeriods.map(({ id }) => id)).toEqual(["polynesie-francaise:2024-2025:grandes-vacances-2nd-degre"]);
+  expect(overlappingPeriods.map(({ id }) => id)).toEqual([
+    "polynesie-francaise:2024-2025:grandes-vacances-2nd-degre",
+  ]);
 });

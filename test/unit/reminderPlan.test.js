@@ -12,15 +12,28 @@ const HUGO = buildContact("Hugo Bernard", "1990-05-12");
 const YANIS = buildContact("Yanis Robert", "--05-12");
 
 function createSource(contacts, offsets = [0]) {
-  return createBirthdayReminderSource(listBirthdayPeople(contacts, 2027), { reminders: [], birthdayDefault: { isEnabled: true, offsets } });
+  return createBirthdayReminderSource(listBirthdayPeople(contacts, 2027), {
+    reminders: [],
+    birthdayDefault: { isEnabled: true, offsets },
+  });
 }
 
 function buildPlan(...sources) {
-  return buildReminderPlan({ sources, now: new Date("2027-01-10T12:00"), time: "09:00", capacity: 64 });
+  return buildReminderPlan({
+    sources,
+    now: new Date("2027-01-10T12:00"),
+    time: "09:00",
+    capacity: 64,
+  });
 }
 
 function synchronizeAt(notifier, now, contacts) {
-  return synchronizeReminders({ notifier, clock: { now: () => new Date(now) }, sources: [createSource(contacts)], time: "09:00" });
+  return synchronizeReminders({
+    notifier,
+    clock: { now: () => new Date(now) },
+    sources: [createSource(contacts)],
+    time: "09:00",
+  });
 }
 
 test.each([
@@ -42,17 +55,30 @@ test("several people share one notification that opens the day", () => {
 
 test("a feast and a birthday due on one day share one notification", () => {
   const settings = new Map([["pentecost", { isEnabled: true, offsets: [4] }]]);
-  const feastSource = createFeastReminderSource(settings, { zone: "b", hiddenFeastIds: [], hiddenTraditions: [] });
-  expect(buildPlan(feastSource, createSource([HUGO]))[0]).toMatchObject({ title: "Hugo Bernard a 37 ans aujourd’hui", body: "Dans 4 jours\u00a0: Pentecôte" });
+  const feastSource = createFeastReminderSource(settings, {
+    zone: "b",
+    hiddenFeastIds: [],
+    hiddenTraditions: [],
+  });
+  expect(buildPlan(feastSource, createSource([HUGO]))[0]).toMatchObject({
+    title: "Hugo Bernard a 37 ans aujourd’hui",
+    body: "Dans 4 jours\u00a0: Pentecôte",
+  });
 });
 
 test("offsets 0 and 7 fire on 13 and 20 September at 09:00", () => {
   const plan = buildPlan(createSource([buildContact("Zoé", "--09-20")], [0, 7]));
-  expect(plan.slice(0, 2).map(({ instant }) => instant)).toEqual([new Date("2027-09-13T09:00"), new Date("2027-09-20T09:00")]);
+  expect(plan.slice(0, 2).map(({ instant }) => instant)).toEqual([
+    new Date("2027-09-13T09:00"),
+    new Date("2027-09-20T09:00"),
+  ]);
 });
 
 test("an advance reminder across New Year names the coming age", () => {
-  expect(buildPlan(createSource([buildContact("Paul", "1980-01-03")], [7]))[0]).toMatchObject({ fireDate: "2027-12-27", title: "Dans 7 jours, Paul aura 48 ans" });
+  expect(buildPlan(createSource([buildContact("Paul", "1980-01-03")], [7]))[0]).toMatchObject({
+    fireDate: "2027-12-27",
+    title: "Dans 7 jours, Paul aura 48 ans",
+  });
 });
 
 test("keeps the wall-clock time across a clock change", () => {
@@ -61,12 +87,18 @@ test("keeps the wall-clock time across a clock change", () => {
     "Pacific/Tahiti": ["2027-03-27T19:00:00.000Z", "2027-03-28T19:00:00.000Z"],
     "Pacific/Wallis": ["2027-03-26T21:00:00.000Z", "2027-03-27T21:00:00.000Z"],
   };
-  const plan = buildPlan(createSource([buildContact("A", "--03-27"), buildContact("B", "--03-28")]));
-  expect(plan.slice(0, 2).map(({ instant }) => instant.toISOString())).toEqual(expectedByTimeZone[process.env.TZ]);
+  const plan = buildPlan(
+    createSource([buildContact("A", "--03-27"), buildContact("B", "--03-28")]),
+  );
+  expect(plan.slice(0, 2).map(({ instant }) => instant.toISOString())).toEqual(
+    expectedByTimeZone[process.env.TZ],
+  );
 });
 
 test("109 birthdays give the nearest 63, then a notice to open the app", () => {
-  const contacts = Array.from({ length: 109 }, (_, index) => buildContact(`Contact ${index}`, `--${addDays("2027-02-01", index).slice(5)}`));
+  const contacts = Array.from({ length: 109 }, (_, index) =>
+    buildContact(`Contact ${index}`, `--${addDays("2027-02-01", index).slice(5)}`),
+  );
   const plan = buildPlan(createSource(contacts));
 
   expect(plan).toHaveLength(64);
@@ -95,14 +127,21 @@ test("a failed cancellation still schedules the plan", async () => {
   await synchronizeAt(notifier, "2027-05-01T08:00", [HUGO]);
   notifier.faults.cancel = "unavailable";
 
-  await expect(synchronizeAt(notifier, "2027-05-02T08:00", [buildContact("Zoé", "--05-03")])).rejects.toMatchObject({ code: "unavailable" });
+  await expect(
+    synchronizeAt(notifier, "2027-05-02T08:00", [buildContact("Zoé", "--05-03")]),
+  ).rejects.toMatchObject({ code: "unavailable" });
   expect(notifier.getQueue()[0].id).toBe("reminder:2027-05-03");
 });
 
 test("removing the last offset switches the reminder off", () => {
-  expect(toggleOffset({ isEnabled: true, offsets: [7] }, 7)).toEqual({ isEnabled: false, offsets: [7] });
+  expect(toggleOffset({ isEnabled: true, offsets: [7] }, 7)).toEqual({
+    isEnabled: false,
+    offsets: [7],
+  });
 });
 
 test("rejects an offset beyond 30 days", () => {
-  expect(() => createReminderRecords("feast", "easter", { isEnabled: true, offsets: [31] })).toThrow("offsetDays must be between 0 and 30, received 31");
+  expect(() =>
+    createReminderRecords("feast", "easter", { isEnabled: true, offsets: [31] }),
+  ).toThrow("offsetDays must be between 0 and 30, received 31");
 });

@@ -1,5 +1,11 @@
-import { listSchoolHolidayItems, toSchoolExportItem } from "../../src/features/schoolHolidays/lib/schoolHolidayItems";
-import { findSchoolHolidayPeriod, hasSchoolData } from "../../src/features/schoolHolidays/lib/schoolHolidayPeriods";
+import {
+  listSchoolHolidayItems,
+  toSchoolExportItem,
+} from "../../src/features/schoolHolidays/lib/schoolHolidayItems";
+import {
+  findSchoolHolidayPeriod,
+  hasSchoolData,
+} from "../../src/features/schoolHolidays/lib/schoolHolidayPeriods";
 import { getDayRange } from "../../src/shared/lib/dateRanges";
 
 test("the day before the resume day is a holiday", () => {
@@ -11,7 +17,9 @@ test("the resume day is a school day", () => {
 });
 
 test("a summer without an end is running, with an unpublished resume date", () => {
-  expect(listSchoolHolidayItems(getDayRange("2028-08-09"), "c")).toMatchObject([{ title: "Vacances d’été", subtitle: "Zone C · reprise non publiée" }]);
+  expect(listSchoolHolidayItems(getDayRange("2028-08-09"), "c")).toMatchObject([
+    { title: "Vacances d’été", subtitle: "Zone C · reprise non publiée" },
+  ]);
 });
 
 test("a summer without an end lasts as long as the zone's shortest one", () => {
@@ -19,11 +27,17 @@ test("a summer without an end lasts as long as the zone's shortest one", () => {
 });
 
 test("a period exports until its resume day", () => {
-  expect(toSchoolExportItem(findSchoolHolidayPeriod("c", "2026-03-08"))).toMatchObject({ startDate: "2026-02-21", endDate: "2026-03-09" });
+  expect(toSchoolExportItem(findSchoolHolidayPeriod("c", "2026-03-08"))).toMatchObject({
+    startDate: "2026-02-21",
+    endDate: "2026-03-09",
+  });
 });
 
 test("a period without an end exports as a single day", () => {
-  expect(toSchoolExportItem(findSchoolHolidayPeriod("c", "2028-08-09"))).toMatchObject({ startDate: "2028-07-05", endDate: "2028-07-06" });
+  expect(toSchoolExportItem(findSchoolHolidayPeriod("c", "2028-08-09"))).toMatchObject({
+    startDate: "2028-07-05",
+    endDate: "2028-07-06",
+  });
 });
 
 test.each([

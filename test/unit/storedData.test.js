@@ -3,7 +3,10 @@ import { useHiddenPeopleStore } from "../../src/features/birthdays/stores/hidden
 import { useCustomNameStore } from "../../src/features/nameDays/stores/customNameStore";
 import { useReminderStore } from "../../src/notifications/stores/reminderStore";
 import { usePreferencesStore } from "../../src/shared/stores/preferencesStore";
-import { connectPersistedStore, useStorageFailureStore } from "../../src/shared/stores/storageConnection";
+import {
+  connectPersistedStore,
+  useStorageFailureStore,
+} from "../../src/shared/stores/storageConnection";
 import { createFakeStorage } from "../fakes/fakeStorage";
 import format1 from "../fixtures/storageFormat1.json";
 import { PROPERTY_OPTIONS } from "../support/propertyOptions";
@@ -31,7 +34,9 @@ describe.each(STORES.map((store) => [store.persistence.name, store]))("%s", (nam
   });
 
   test("never overwrites a later format", async () => {
-    expect(await loadAndChange(store, JSON.stringify({ ...format1[name], version: 2 }))).toMatchObject({ failureKind: "corrupt", hasWritten: false });
+    expect(
+      await loadAndChange(store, JSON.stringify({ ...format1[name], version: 2 })),
+    ).toMatchObject({ failureKind: "corrupt", hasWritten: false });
   });
 
   test("keeps its defaults and writes nothing after unreadable text", async () => {
@@ -39,7 +44,11 @@ describe.each(STORES.map((store) => [store.persistence.name, store]))("%s", (nam
     const wrongDocument = fc.jsonValue().map((data) => JSON.stringify({ version: 1, data }));
     await fc.assert(
       fc.asyncProperty(fc.oneof(truncatedText, wrongDocument, fc.json()), async (text) => {
-        expect(await loadAndChange(store, text)).toEqual({ loadedState: store.getInitialState(), failureKind: "corrupt", hasWritten: false });
+        expect(await loadAndChange(store, text)).toEqual({
+          loadedState: store.getInitialState(),
+          failureKind: "corrupt",
+          hasWritten: false,
+        });
       }),
       { ...PROPERTY_OPTIONS, numRuns: 100 },
     );

@@ -28,7 +28,9 @@ test("normalizing twice changes nothing", () => {
 test("case and Unicode form do not change the result", () => {
   fc.assert(
     fc.property(frenchText, (text) => {
-      expect(normalizeSearchText(text.toUpperCase().normalize("NFD"))).toBe(normalizeSearchText(text));
+      expect(normalizeSearchText(text.toUpperCase().normalize("NFD"))).toBe(
+        normalizeSearchText(text),
+      );
     }),
     PROPERTY_OPTIONS,
   );

@@ -8,7 +8,7 @@ import { listBirthdayItems } from "./birthdayItems";
 import { formatAge } from "./birthdayTexts";
 import { createReferenceFinder, getPersonReference } from "./personReferences";
 
-const MAX_NAMED_PEOPLE = 6;
+const MAX_NAMED_PEOPLE = 20;
 
 const getReferenceFinder = memoizeByReference((settings) =>
   createReferenceFinder([...settings.keys()]),

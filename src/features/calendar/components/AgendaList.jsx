@@ -60,7 +60,7 @@ export function AgendaList({ agenda, search, onReset }) {
           )}
         </View>
       }
-      onEndReached={agenda.canLoadLater ? agenda.loadLater : undefined}
+      onEndReached={agenda.canLoadLater && !agenda.isLastStepEmpty ? agenda.loadLater : undefined}
     />
   );
 }

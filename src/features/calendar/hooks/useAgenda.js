@@ -1,5 +1,6 @@
 import { useMemo, useState } from "react";
 import { useToday } from "../../../shared/hooks/useToday";
+import { addDays } from "../../../shared/lib/civilDate";
 import { COVERED_RANGE } from "../../../shared/lib/dateRanges";
 import { createSearchIndex } from "../../../shared/lib/searchIndex";
 import { listSaintItems } from "../../saints/lib/saintDays";
@@ -7,13 +8,12 @@ import {
   buildAgendaRows,
   getBrowsingRange,
   getItemSearchText,
-  getSearchRange,
-} from "../lib/agendaRows";
+  getSearchRange, PAGE_DAYS } from "../lib/agendaRows";
 import { compareItemsChronologically } from "../lib/calendarItems";
 import { useCalendarItems } from "./useCalendarItems";
 
 const INITIAL_PAGES = { pastPageCount: 0, futurePageCount: 2 };
-// A rare kind would leave a first page nearly empty, so a filter starts with about a year.
+// A rare kind would leave a page nearly empty, so a filter loads about a year at a time.
 const FILTERED_PAGE_COUNT = 8;
 
 /** Returns the Agenda's rows for `query` and `kind` ("all" or an item kind), and how to load more. */
@@ -23,7 +23,8 @@ export function useAgenda(query, kind) {
   const [pages, setPages] = useState(INITIAL_PAGES);
   const [pastResultsQuery, setPastResultsQuery] = useState(null);
 
-  const futurePageCount = Math.max(pages.futurePageCount, kind === "all" ? 0 : FILTERED_PAGE_COUNT);
+  const pageStep = kind === "all" ? 1 : FILTERED_PAGE_COUNT;
+const futurePageCount = Math.max(pages.futurePageCount, pageStep);
   const range = isSearching
     ? getSearchRange(today)
     : getBrowsingRange(today, { ...pages, futurePageCount });
@@ -62,6 +63,8 @@ export function useAgenda(query, kind) {
         ? setPastResultsQuery(query)
         : setPages({ ...pages, pastPageCount: pages.pastPageCount + 1 }),
     canLoadLater: !isSearching && range.endDate < COVERED_RANGE.endDate,
-    loadLater: () => setPages({ ...pages, futurePageCount: futurePageCount + 1 }),
+    loadLater: () => setPages({ ...pages, futurePageCount: futurePageCount + pageStep }),
+// Loading on scroll stops at an empty step; otherwise a short list would load every year to 2100.
+isLastStepEmpty: !(rows[rows.length - 1]?.date >= addDays(range.endDate, -pageStep * PAGE_DAYS)),
   };
 }

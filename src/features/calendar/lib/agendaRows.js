@@ -9,7 +9,7 @@ import { COVERED_RANGE, intersectRanges } from "../../../shared/lib/dateRanges";
 import { formatMonthTitle } from "../../../shared/lib/frenchDates";
 import { insertSectionRows } from "../../../shared/lib/sectionRows";
 
-const PAGE_DAYS = 45;
+export const PAGE_DAYS = 45;
 
 /** Returns the days that browsing has loaded around `today`. */
 export function getBrowsingRange(today, { pastPageCount, futurePageCount }) {
