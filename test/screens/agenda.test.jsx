@@ -46,7 +46,7 @@ test("a chip keeps one type", async () => {
   await openAgenda();
   await press("Vacances");
   expect(listTexts("Vacances d’été")).not.toEqual([]);
-expect(screen.queryByText("Victoire 1945")).toBeNull();
+  expect(screen.queryByText("Victoire 1945")).toBeNull();
 });
 
 test("search ignores case and accents, up to two years ahead", async () => {

@@ -10,9 +10,9 @@ beforeEach(registerNativeStyles);
 
 /** A class name that reaches a native view was ignored by NativeWind. Lucide adds its own. */
 function listIgnoredClassNames() {
-  return screen.UNSAFE_root.findAll(
-    (node) => typeof node.type === "string" && node.props.className,
-  ).map(({ props }) => props.className).filter((className) => !className.startsWith("lucide"));
+  return screen.UNSAFE_root.findAll((node) => typeof node.type === "string" && node.props.className)
+    .map(({ props }) => props.className)
+    .filter((className) => !className.startsWith("lucide"));
 }
 
 test.each([

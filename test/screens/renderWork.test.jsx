@@ -11,13 +11,13 @@ const EVENTS = Array.from({ length: 50 }, (_, index) =>
   buildAllDayEvent(`Réunion ${index}`, "2027-05-06", "2027-05-07"),
 );
 
-// Every accented text that is normalized passes through String.prototype.normalize.
+// Every text that is normalized passes through String.prototype.toLowerCase.
 function spyOnNormalization() {
-  const spy = jest.spyOn(String.prototype, "normalize");
-  return () => spy.mock.contexts.map(String);
+  const spy = jest.spyOn(String.prototype, "toLowerCase");
+  return () => spy.mock.contexts.map(String).filter((text) => /^ré/i.test(text));
 }
 
-afterEach(() => String.prototype.normalize.mockRestore?.());
+afterEach(() => String.prototype.toLowerCase.mockRestore?.());
 
 test("selecting a day renders the two cells that change", async () => {
   const renderSpy = jest.spyOn(DayCell, "type");

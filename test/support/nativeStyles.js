@@ -8,7 +8,12 @@ let compiledCss;
 export function registerNativeStyles() {
   compiledCss ??= execFileSync(
     process.execPath,
-    [require.resolve("tailwindcss/lib/cli.js"), "--no-autoprefixer", "--input", "src/shared/styles/global.css"],
+    [
+      require.resolve("tailwindcss/lib/cli.js"),
+      "--no-autoprefixer",
+      "--input",
+      "src/shared/styles/global.css",
+    ],
     {
       env: { ...process.env, NATIVEWIND_OS: Platform.OS },
       encoding: "utf8",

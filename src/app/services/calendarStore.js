@@ -6,6 +6,7 @@ import pLimit from "p-limit";
 import { Platform } from "react-native";
 import { addDays, toLocalInstant } from "../../shared/lib/civilDate";
 import { overlapsRange, splitRange } from "../../shared/lib/dateRanges";
+import { mergeEventPages } from "../../shared/lib/eventPages";
 import { assertPermissionGranted, toPermissionStatus } from "../../shared/lib/permissionStatus";
 import { callDevice } from "../../shared/lib/serviceError";
 import { withTimeout } from "../../shared/lib/timeouts";
@@ -140,13 +141,14 @@ export function createCalendarStore() {
 
   /** Resolves to the events of every calendar that overlap the civil `range`. */
   async function listEvents(range) {
-    const events = [];
-    for (const [index, part] of splitRange(range, MAX_QUERY_DAYS).entries()) {
-      const partEvents = await callCalendar("listEvents", () => queryEvents(part));
-      // An event that started before this part was already returned with the previous one.
-      events.push(partEvents.filter((event) => index === 0 || event.startDate >= part.startDate));
+    const pages = [];
+    for (const part of splitRange(range, MAX_QUERY_DAYS)) {
+      pages.push({
+        startDate: part.startDate,
+        events: await callCalendar("listEvents", () => queryEvents(part)),
+      });
     }
-    return events.flat();
+    return mergeEventPages(pages);
   }
 
   return {

@@ -8,8 +8,10 @@ import {
   buildAgendaRows,
   getBrowsingRange,
   getItemSearchText,
-  getSearchRange, PAGE_DAYS } from "../lib/agendaRows";
-import { compareItemsChronologically } from "../lib/calendarItems";
+  getSearchRange,
+  PAGE_DAYS,
+} from "../lib/agendaRows";
+import { sortItemsChronologically } from "../lib/calendarItems";
 import { useCalendarItems } from "./useCalendarItems";
 
 const INITIAL_PAGES = { pastPageCount: 0, futurePageCount: 2 };
@@ -24,7 +26,7 @@ export function useAgenda(query, kind) {
   const [pastResultsQuery, setPastResultsQuery] = useState(null);
 
   const pageStep = kind === "all" ? 1 : FILTERED_PAGE_COUNT;
-const futurePageCount = Math.max(pages.futurePageCount, pageStep);
+  const futurePageCount = Math.max(pages.futurePageCount, pageStep);
   const range = isSearching
     ? getSearchRange(today)
     : getBrowsingRange(today, { ...pages, futurePageCount });
@@ -33,7 +35,7 @@ const futurePageCount = Math.max(pages.futurePageCount, pageStep);
   const searchItems = useMemo(() => {
     const saintItems = isSearching ? listSaintItems(getSearchRange(today)) : [];
     return createSearchIndex(
-      [...items, ...saintItems].sort(compareItemsChronologically),
+      sortItemsChronologically([...items, ...saintItems]),
       getItemSearchText,
     );
   }, [items, isSearching, today]);
@@ -64,7 +66,9 @@ const futurePageCount = Math.max(pages.futurePageCount, pageStep);
         : setPages({ ...pages, pastPageCount: pages.pastPageCount + 1 }),
     canLoadLater: !isSearching && range.endDate < COVERED_RANGE.endDate,
     loadLater: () => setPages({ ...pages, futurePageCount: futurePageCount + pageStep }),
-// Loading on scroll stops at an empty step; otherwise a short list would load every year to 2100.
-isLastStepEmpty: !(rows[rows.length - 1]?.date >= addDays(range.endDate, -pageStep * PAGE_DAYS)),
+    // Loading on scroll stops at an empty step; otherwise a short list would load every year to 2100.
+    isLastStepEmpty: !(
+      rows[rows.length - 1]?.date >= addDays(range.endDate, -pageStep * PAGE_DAYS)
+    ),
   };
 }

@@ -1,6 +1,6 @@
 // A CalendarItem is { key, kind, title, subtitle, startDate, endDate, sourceId }, plus the fields
 // that its own feature's row needs.
-import { compareStrings, groupBy } from "../../../shared/lib/collections";
+import { groupBy } from "../../../shared/lib/collections";
 import { findExportedItemKey } from "../../../shared/lib/exportMarker";
 import { normalizeSearchText } from "../../../shared/lib/textNormalization";
 
@@ -13,8 +13,12 @@ export function compareDayItems(left, right) {
   );
 }
 
-export function compareItemsChronologically(left, right) {
-  return compareStrings(left.startDate, right.startDate) || compareDayItems(left, right);
+/** Sorting each day on its own keeps the cost nearly linear. */
+export function sortItemsChronologically(items) {
+  const itemsByDate = groupBy(items, (item) => item.startDate);
+  return [...itemsByDate.keys()]
+    .sort()
+    .flatMap((date) => itemsByDate.get(date).sort(compareDayItems));
 }
 
 /** Returns `eventItems` without our own exports, and without read-only copies of `ownItems`. */

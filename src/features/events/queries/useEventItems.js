@@ -20,7 +20,7 @@ function listQueryRanges(range) {
 
 function combineResults(results) {
   return {
-    eventLists: results.map((result) => result.data).filter(Boolean),
+    pages: results.map((result) => result.data).filter(Boolean),
     status: getQueryStatus(results),
   };
 }
@@ -32,10 +32,13 @@ export function useEventItems(range) {
   const { calendars, status: calendarsStatus, permission, retry } = useCalendars();
   const choices = usePreferencesStore((state) => state.calendarVisibility);
 
-  const { eventLists, status } = useQueries({
+  const { pages, status } = useQueries({
     queries: listQueryRanges(range).map((queryRange) => ({
       queryKey: queryKeys.eventsInRange(queryRange),
-      queryFn: () => calendarStore.listEvents(queryRange),
+      queryFn: async () => ({
+        startDate: queryRange.startDate,
+        events: await calendarStore.listEvents(queryRange),
+      }),
       enabled: permission.isGranted,
     })),
     combine: combineResults,
@@ -45,10 +48,10 @@ export function useEventItems(range) {
     () =>
       listEventItems(
         range,
-        eventLists,
+        pages,
         calendars.filter((calendar) => isCalendarVisible(calendar, calendars, choices)),
       ),
-    [range, eventLists, calendars, choices],
+    [range, pages, calendars, choices],
   );
 
   return {
