@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect } from "react";
+import { useCallback, useDeferredValue, useEffect } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { clamp, Easing, useSharedValue, withTiming } from "react-native-reanimated";
@@ -42,6 +42,12 @@ export function MonthPager({ selectedDate, onSelectDate, onSelectMonth }) {
       if (targetIndex !== monthIndex) scheduleOnRN(onSelectMonth, targetIndex);
     });
 
+  // A page moves with the finger, so the end of a swipe can also press the day under it.
+  const selectDateAtRest = useCallback(
+    (date) => Number.isInteger(position.get()) && onSelectDate(date),
+    [onSelectDate, position],
+  );
+
   // The visible month paints first; a new neighbour mounts, and fetches its events, afterwards.
   const settledIndex = useDeferredValue(monthIndex, null);
   const pageIndexes = [monthIndex - 1, monthIndex, monthIndex + 1]
@@ -61,7 +67,7 @@ export function MonthPager({ selectedDate, onSelectDate, onSelectMonth }) {
             position={position}
             width={width}
             selectedDate={index === monthIndex ? selectedDate : null}
-            onSelectDate={onSelectDate}
+            onSelectDate={selectDateAtRest}
           />
         ))}
       </View>
