@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { parseBirthday } from "../../src/shared/lib/birthdayParser";
 import { addDays, isValidMonthDay, parseIsoDate } from "../../src/shared/lib/civilDate";
 import { formatDate } from "../../src/shared/lib/frenchDates";

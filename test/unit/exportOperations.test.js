@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { exportItems, removeExports } from "../../src/features/export/lib/exportOperations";
 import { listExportedScopes } from "../../src/features/export/lib/exportRecords";
 import { listSaintItems } from "../../src/features/saints/lib/saintDays";

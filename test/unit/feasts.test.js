@@ -84,6 +84,12 @@ test("an overseas feast is absent from other zones", () => {
   expect(listItems(getDayRange("2027-05-22"))).toEqual([]);
 });
 
+test("the Guadeloupe zone labels the day of Saint-Martin without making it a holiday", () => {
+  expect(listItems(getDayRange("2027-05-28"), { zone: "guadeloupe" })).toMatchObject([
+    { isPublicHoliday: false, subtitle: "Férié à Saint-Martin" },
+  ]);
+});
+
 test("Good Friday carries the Alsace-Moselle note", () => {
   expect(listItems(getDayRange("2027-03-26"))).toMatchObject([
     { isPublicHoliday: false, subtitle: "Férié en Alsace-Moselle" },

@@ -102,7 +102,7 @@ test("there is a saint for each of the 366 days", () => {
 });
 
 test("there are at least 60 feasts that are observed in every zone", () => {
-  expect(feasts.filter((feast) => !feast.isLocal).length).toBeGreaterThanOrEqual(60);
+  expect(feasts.filter((feast) => !feast.zones).length).toBeGreaterThanOrEqual(60);
 });
 
 test("each first name has exactly one primary date", () => {

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { useHiddenPeopleStore } from "../../src/features/birthdays/stores/hiddenPeopleStore";
 import { useCustomNameStore } from "../../src/features/nameDays/stores/customNameStore";
 import { useReminderStore } from "../../src/notifications/stores/reminderStore";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { buildCallUrl, buildSmsUrl } from "../../src/shared/lib/contactLinks";
 import { getInitials } from "../../src/shared/lib/initials";
 import { createSearchMatcher, normalizeSearchText } from "../../src/shared/lib/textNormalization";

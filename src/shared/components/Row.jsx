@@ -12,7 +12,7 @@ const CONTENT_CLASS = "min-h-[60px] flex-1 flex-row items-center gap-3 py-2";
 export function Row({
   title,
   titleColor = "text",
-  titleLines = 2,
+  titleLines = 3,
   subtitle,
   footer,
   leading,

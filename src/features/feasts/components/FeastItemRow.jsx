@@ -1,17 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { Badge } from "../../../shared/components/Badge";
 import { IconTile } from "../../../shared/components/IconTile";
-import { Row } from "../../../shared/components/Row";
+import { BadgedRow } from "../../../shared/components/BadgedRow";
 import { getFeastAppearance } from "./feastAppearance";
 
 export function FeastItemRow({ item, subtitle = item.subtitle }) {
   const navigation = useNavigation();
   return (
-    <Row
+    <BadgedRow
       leading={<IconTile {...getFeastAppearance(item)} />}
       title={item.title}
       subtitle={subtitle}
-      trailing={item.isPublicHoliday && <Badge label="Férié" tone="publicHoliday" />}
+      badge={item.isPublicHoliday && <Badge label="Férié" tone="publicHoliday" />}
       onPress={() =>
         navigation.navigate("FeastDetail", { feastId: item.sourceId, date: item.startDate })
       }

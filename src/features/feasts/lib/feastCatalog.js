@@ -28,7 +28,7 @@ export function isPublicHolidayIn(feast, zone) {
 }
 
 export function isObservedIn(feast, zone) {
-  return !feast.isLocal || isPublicHolidayIn(feast, zone);
+  return feast.zones?.includes(zone) ?? true;
 }
 
 export function isEstimated(feast) {

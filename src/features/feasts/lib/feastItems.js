@@ -16,7 +16,7 @@ const MAX_FEAST_DAYS = 8;
 
 function getSubtitle(feast, isPublicHoliday) {
   if (isEstimated(feast)) return ESTIMATE_LABEL;
-  if (feast.isAlsaceMoselle && !isPublicHoliday) return "Férié en Alsace-Moselle";
+  if (feast.regionalLabel && !isPublicHoliday) return feast.regionalLabel;
   return getTraditionLabel(feast);
 }
 
