@@ -20,6 +20,7 @@ const IMAGES = [
   { fileName: "adaptive-icon.png", size: 1024, scale: 0.56, shapes: shapesWithoutShadow },
   { fileName: "monochrome-icon.png", size: 1024, scale: 0.56, shapes: silhouette },
   { fileName: "notification-icon.png", size: 96, scale: 1.08, shapes: silhouette },
+  { fileName: "../../dev/public/favicon.ico", size: 64, scale: 1.08, shapes: shapesWithoutShadow },
   { fileName: "splash-icon.png", size: 1024, scale: 0.72, shapes: mascotShapes },
 ];
 
@@ -30,6 +31,7 @@ for (const { fileName, size, scale, shapes, background } of IMAGES) {
     <svg viewBox="0 0 200 200" style="display: block"><g transform="translate(100 100) scale(${scale}) translate(-110 -105)">${shapes}</g></svg>`);
   await page.screenshot({
     path: fileURLToPath(new URL(`images/${fileName}`, ASSETS_URL)),
+    type: "png",
     omitBackground: !background,
   });
 }
