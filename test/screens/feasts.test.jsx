@@ -34,6 +34,12 @@ test("the list opens at the next feast", async () => {
   expect(screen.queryByText("Épiphanie")).toBeNull();
 });
 
+test("past feasts follow a request", async () => {
+  await openFeasts({ now: "2027-01-07T08:00" });
+  await press("Voir 3 fêtes passées");
+  expect(screen.getByText("Épiphanie")).toBeOnTheScreen();
+});
+
 test("a tradition filter keeps its feasts only", async () => {
   await openFeasts();
   await press("Musulmanes");

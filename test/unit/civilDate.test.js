@@ -8,7 +8,7 @@ import {
   getObservedDate,
   toLocalInstant,
 } from "../../src/shared/lib/civilDate";
-import { splitRange } from "../../src/shared/lib/dateRanges";
+import { getYearRangeFrom, splitRange } from "../../src/shared/lib/dateRanges";
 import { formatDate, formatDateRange, formatRelativeDays } from "../../src/shared/lib/frenchDates";
 
 test.each([
@@ -48,6 +48,14 @@ test.each(["00:00", "23:59"])("%s stays on its local day", (time) => {
 test("an end at midnight adds no day", () => {
   const range = getLocalDateRange(Date.parse("2027-01-15T21:00"), Date.parse("2027-01-16T00:00"));
   expect(range).toEqual({ startDate: "2027-01-15", endDate: "2027-01-16" });
+});
+
+test.each([
+  ["2027-01-01", "2028-01-01"],
+  ["2027-05-06", "2028-05-06"],
+  ["2028-02-29", "2029-03-01"],
+])("the twelve months from %s end on %s", (startDate, endDate) => {
+  expect(getYearRangeFrom(startDate)).toEqual({ startDate, endDate });
 });
 
 test("splits a range into consecutive parts", () => {

@@ -3,8 +3,8 @@ import { parseIsoDate } from "../lib/civilDate";
 import { formatDate, formatShortWeekday, SHORT_MONTH_NAMES } from "../lib/frenchDates";
 import { Typography } from "./Typography";
 
-/** The day number at the start of a dated row, under its weekday or above its month, or both. */
-export function DateColumn({ date, color = "text", hasWeekday = true, hasMonth = false }) {
+/** The day number at the start of a dated row, under its weekday or, with `hasMonth`, above its month. */
+export function DateColumn({ date, color = "text", hasMonth = false }) {
   const { day, month } = parseIsoDate(date);
   const captionProps = {
     variant: "caption",
@@ -17,7 +17,7 @@ export function DateColumn({ date, color = "text", hasWeekday = true, hasMonth =
       aria-label={formatDate(date, { withWeekday: true })}
       className="w-9 items-center"
     >
-      {hasWeekday && <Typography {...captionProps}>{formatShortWeekday(date)}</Typography>}
+      {!hasMonth && <Typography {...captionProps}>{formatShortWeekday(date)}</Typography>}
       <Typography
         variant="heading"
         color={color}

@@ -14,8 +14,9 @@ function getRowType(row) {
   return row.sectionTitle === undefined ? (row.type ?? "row") : "section";
 }
 
-/** A FlashList of `rows`, each with a `key`. A row with a `sectionTitle` is a header; `renderRow` draws the others. */
-export function SectionedList({ rows, renderRow, initialIndex = 0, ...listProps }) {
+/** A FlashList of `rows`, each with a `key`. A row with a `sectionTitle` is a header; `renderRow` draws the others.
+ * FlashList misplaces `initialScrollIndex` among rows of varying height, so a list starts with its most useful row instead. */
+export function SectionedList({ rows, renderRow, ...listProps }) {
   const renderItem = useCallback(
     ({ item: row }) =>
       getRowType(row) === "section" ? (
@@ -30,7 +31,7 @@ export function SectionedList({ rows, renderRow, initialIndex = 0, ...listProps 
     <FlashList
       data={rows}
       renderItem={renderItem}
-      initialScrollIndex={initialIndex || undefined}
+
       keyExtractor={getRowKey}
       getItemType={getRowType}
       contentContainerStyle={CONTENT_STYLE}

@@ -5,17 +5,23 @@ import { Typography } from "./Typography";
 
 export function SheetTitle({ title, subtitle, onClose }) {
   return (
-    <View className="flex-row items-start pb-2">
-      <View className="flex-1 pt-2">
-        <Typography role="heading" variant="heading">
-          {title}
-        </Typography>
-        {subtitle && <Typography color="secondaryText">{subtitle}</Typography>}
-      </View>
-      {onClose && (
-        <View className="-mr-2.5">
-          <IconButton icon={X} variant="muted" label="Fermer" onPress={onClose} />
+    <View className="pb-2">
+      <View className="flex-row items-start">
+        <View className="min-h-11 flex-1 justify-center">
+          <Typography role="heading" variant="heading">
+            {title}
+          </Typography>
         </View>
+        {onClose && (
+          <View className="-mr-2.5">
+            <IconButton icon={X} variant="muted" label="Fermer" onPress={onClose} />
+          </View>
+        )}
+      </View>
+      {subtitle && (
+        <Typography color="secondaryText" className="-mt-1.5">
+          {subtitle}
+        </Typography>
       )}
     </View>
   );

@@ -1,18 +1,15 @@
 import { useMemo } from "react";
-import { formatMonthTitle } from "../lib/frenchDates";
+import { getYear } from "../lib/civilDate";
 import { createSearchIndex } from "../lib/searchIndex";
-import { findDateRowIndex, insertSectionRows } from "../lib/sectionRows";
+import { insertMonthRows } from "../lib/sectionRows";
 import { useToday } from "./useToday";
 
-/** Filters one year of `entries` (`{ key, date }`) by `query`, under month headers, and finds today's row. */
+/** Returns those of `entries` (`{ key, startDate }`) that match `query`, under month headers. */
 export function useDatedRows(entries, getSearchText, query) {
-  const today = useToday();
+  const year = getYear(useToday());
   const searchEntries = useMemo(
     () => createSearchIndex(entries, getSearchText),
     [entries, getSearchText],
   );
-  return useMemo(() => {
-    const rows = insertSectionRows(searchEntries(query), (entry) => formatMonthTitle(entry.date));
-    return { rows, initialIndex: findDateRowIndex(rows, today) };
-  }, [searchEntries, query, today]);
+  return useMemo(() => insertMonthRows(searchEntries(query), year), [searchEntries, query, year]);
 }

@@ -1,4 +1,13 @@
-import { addDays, addMonths, getMonthKey, getYear, MAX_YEAR, MIN_YEAR } from "./civilDate";
+import {
+  addDays,
+  addMonths,
+  getMonthKey,
+  getObservedDate,
+  getYear,
+  MAX_YEAR,
+  MIN_YEAR,
+  parseIsoDate,
+} from "./civilDate";
 
 export const COVERED_RANGE = { startDate: `${MIN_YEAR}-01-01`, endDate: `${MAX_YEAR + 1}-01-01` };
 
@@ -12,6 +21,15 @@ export function getMonthRange(monthKey) {
 
 export function getYearRange(year) {
   return { startDate: `${year}-01-01`, endDate: `${year + 1}-01-01` };
+}
+
+/** Returns the twelve months that start on `date`. */
+export function getYearRangeFrom(date) {
+  const previousDay = parseIsoDate(addDays(date, -1));
+  return {
+    startDate: date,
+    endDate: addDays(getObservedDate(previousDay, previousDay.year + 1), 1),
+  };
 }
 
 export function containsDate(range, date) {

@@ -1,3 +1,6 @@
+import { getMonthKey, getYear } from "./civilDate";
+import { formatMonthTitle } from "./frenchDates";
+
 /** Returns `rows` with a header row wherever `getSectionKey(row)` differs from the previous row's. */
 export function insertSectionRows(rows, getSectionKey, formatTitle = String) {
   const sectionedRows = [];
@@ -12,9 +15,11 @@ export function insertSectionRows(rows, getSectionKey, formatTitle = String) {
   return sectionedRows;
 }
 
-/** Returns the index of the first row dated `date` or later, or of its header if it opens a section; 0 if none. */
-export function findDateRowIndex(rows, date) {
-  const index = rows.findIndex((row) => row.date >= date);
-  if (index <= 0) return 0;
-  return rows[index - 1].sectionTitle === undefined ? index : index - 1;
+/** Returns `rows`, in order of `startDate`, under month headers that name any year other than `implicitYear`. */
+export function insertMonthRows(rows, implicitYear) {
+  return insertSectionRows(
+    rows,
+    (row) => getMonthKey(row.startDate),
+    (monthKey) => formatMonthTitle(monthKey, { withYear: getYear(monthKey) !== implicitYear }),
+  );
 }

@@ -1,9 +1,8 @@
 import { useMemo } from "react";
 import { SearchResultList } from "../../../shared/components/SearchResultList";
 import { useToday } from "../../../shared/hooks/useToday";
-import { getMonthKey, getYear } from "../../../shared/lib/civilDate";
-import { formatMonthTitle } from "../../../shared/lib/frenchDates";
-import { insertSectionRows } from "../../../shared/lib/sectionRows";
+import { getYear } from "../../../shared/lib/civilDate";
+import { insertMonthRows } from "../../../shared/lib/sectionRows";
 import { createSearchMatcher } from "../../../shared/lib/textNormalization";
 import { listNextBirthdayItems } from "../lib/birthdayItems";
 import { BirthdayListRow } from "./BirthdayListRow";
@@ -11,27 +10,19 @@ import { FeaturedBirthdayCard } from "./FeaturedBirthdayCard";
 
 const MAX_FEATURED_PEOPLE = 4;
 
-function insertMonthRows(items, today) {
-  return insertSectionRows(
-    items,
-    (item) => getMonthKey(item.startDate),
-    (monthKey) => formatMonthTitle(monthKey, { withYear: getYear(monthKey) !== getYear(today) }),
-  );
-}
-
-function buildRows(items, query, today) {
+function buildRows(items, query, year) {
   if (query !== "") {
     const matchesQuery = createSearchMatcher(query);
     return insertMonthRows(
       items.filter((item) => matchesQuery(item.person.nameKey)),
-      today,
+      year,
     );
   }
   const nearestItems = items.filter((item) => item.startDate === items[0].startDate);
   const featuredItems = nearestItems.slice(0, MAX_FEATURED_PEOPLE);
   return [
     { key: "featured", type: "featured", featuredItems, totalCount: nearestItems.length },
-    ...insertMonthRows(items.slice(featuredItems.length), today),
+    ...insertMonthRows(items.slice(featuredItems.length), year),
   ];
 }
 
@@ -47,6 +38,9 @@ function renderRow(row) {
 export function BirthdayList({ people, search }) {
   const today = useToday();
   const items = useMemo(() => listNextBirthdayItems(people, today), [people, today]);
-  const rows = useMemo(() => buildRows(items, search.query, today), [items, search.query, today]);
+  const rows = useMemo(
+    () => buildRows(items, search.query, getYear(today)),
+    [items, search.query, today],
+  );
   return <SearchResultList search={search} rows={rows} renderRow={renderRow} />;
 }

@@ -47,11 +47,7 @@ export const FeastListRow = memo(function FeastListRow({ item, onEditReminder })
   return (
     <Row
       leading={
-        <DateColumn
-          hasMonth
-          date={item.startDate}
-          color={isVisible ? visibleDateColor : "secondaryText"}
-        />
+        <DateColumn date={item.startDate} color={isVisible ? visibleDateColor : "secondaryText"} />
       }
       title={item.title}
       titleColor={isVisible ? "text" : "secondaryText"}

@@ -7,18 +7,15 @@ import { FilterChips } from "../../../shared/components/FilterChips";
 import { IconButton } from "../../../shared/components/IconButton";
 import { Screen } from "../../../shared/components/Screen";
 import { ScreenHeader } from "../../../shared/components/ScreenHeader";
-import { SectionedList } from "../../../shared/components/SectionedList";
 import { Sheet } from "../../../shared/components/Sheet";
 import { YearStepper } from "../../../shared/components/YearStepper";
 import { useDisclosure } from "../../../shared/hooks/useDisclosure";
 import { useToday } from "../../../shared/hooks/useToday";
 import { getYear } from "../../../shared/lib/civilDate";
 import { getYearRange } from "../../../shared/lib/dateRanges";
-import { formatMonthTitle } from "../../../shared/lib/frenchDates";
-import { findDateRowIndex, insertSectionRows } from "../../../shared/lib/sectionRows";
 import { ExportFooter } from "../../export/components/ExportFooter";
 import { YearExportSheet } from "../../export/components/YearExportSheet";
-import { FeastListRow } from "../components/FeastListRow";
+import { FeastList } from "../components/FeastList";
 import { FeastReminderControls } from "../components/FeastReminderControls";
 import { TraditionToggles } from "../components/TraditionToggles";
 import { useFeastFilter } from "../hooks/useFeastFilter";
@@ -36,11 +33,10 @@ function matchesCategory(item, categoryId) {
   return categoryId === "all" || item.feast.tradition === categoryId;
 }
 
-function buildRows(year, zone, categoryId) {
-  const rows = listZoneFeastItems(getYearRange(year), zone)
-    .filter((item) => getYear(item.startDate) === year && matchesCategory(item, categoryId))
-    .map((item) => ({ key: item.key, date: item.startDate, item }));
-  return insertSectionRows(rows, (row) => formatMonthTitle(row.date));
+function listYearItems(year, zone, categoryId) {
+  return listZoneFeastItems(getYearRange(year), zone).filter(
+    (item) => getYear(item.startDate) === year && matchesCategory(item, categoryId),
+  );
 }
 
 export function FeastsScreen() {
@@ -52,16 +48,13 @@ export function FeastsScreen() {
   const traditionSheet = useDisclosure();
   const exportSheet = useDisclosure();
 
-  const rows = useMemo(
-    () => buildRows(year, filter.zone, categoryId),
+  const items = useMemo(
+    () => listYearItems(year, filter.zone, categoryId),
     [year, filter.zone, categoryId],
   );
   const editReminder = useCallback((item) => setReminder({ item, isOpen: true }), []);
   const closeReminder = () => setReminder((current) => ({ ...current, isOpen: false }));
-  const renderRow = useCallback(
-    (row) => <FeastListRow item={row.item} onEditReminder={editReminder} />,
-    [editReminder],
-  );
+
   const listExportItems = useCallback(
     (range) => listFeastItems(range, filter).filter((item) => matchesCategory(item, categoryId)),
     [filter, categoryId],
@@ -82,11 +75,11 @@ export function FeastsScreen() {
       <ChipBar>
         <FilterChips filters={CATEGORIES} selectedId={categoryId} onSelect={setCategoryId} />
       </ChipBar>
-      <SectionedList
+      <FeastList
         key={`${year}:${categoryId}`}
-        rows={rows}
-        renderRow={renderRow}
-        initialIndex={findDateRowIndex(rows, today)}
+        items={items}
+        year={year}
+        onEditReminder={editReminder}
       />
       <ExportFooter onPress={exportSheet.open} />
 

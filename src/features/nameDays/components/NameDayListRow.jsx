@@ -11,7 +11,7 @@ import { formatList } from "../../../shared/lib/frenchText";
 export function NameDayListRow({ entry, showsPeopleFirst }) {
   const navigation = useNavigation();
   const today = useToday();
-  const { date, names, people, customEntries } = entry;
+  const { startDate: date, names, people, customEntries } = entry;
   const peopleText = formatList(
     people.map(({ displayName }) => displayName),
     3,
@@ -22,7 +22,7 @@ export function NameDayListRow({ entry, showsPeopleFirst }) {
       leading={
         <DateColumn
           hasMonth
-          hasWeekday={false}
+
           date={date}
           color={date === today ? "accent" : "text"}
         />

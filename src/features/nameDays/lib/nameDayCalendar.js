@@ -47,13 +47,13 @@ function listSortedPeople(matches = []) {
     .sort((left, right) => compareStrings(left.displayName, right.displayName));
 }
 
-/** Returns `[{ key, date, names, customEntries, people }]` for the days in `range` that have a name. */
+/** Returns `[{ key, startDate, names, customEntries, people }]` for the days in `range` that have a name. */
 export function listNameDayEntries(range, matches, customNameDays) {
   const matchesByDate = groupByObservedDate(matches, range);
   return [...groupByObservedDate([...customNameDays, ...PRIMARY_FIRST_NAME_DAYS], range)].map(
     ([date, entries]) => ({
       key: date,
-      date,
+      startDate: date,
       names: [...new Set(entries.map(({ firstName }) => firstName))],
       customEntries: entries.filter(({ source }) => source === "user"),
       people: listSortedPeople(matchesByDate.get(date)),
@@ -122,8 +122,8 @@ export function listPersonalExportItems(range, matches, customNameDays) {
 
 /** Returns one export item per day, with every name of the table. */
 export function listTableExportItems(range, customNameDays) {
-  return listNameDayEntries(range, [], customNameDays).map(({ date, names }) =>
-    createItem(date, "table", {
+  return listNameDayEntries(range, [], customNameDays).map(({ startDate, names }) =>
+    createItem(startDate, "table", {
       title: `Bonne fête ${formatList(names, 4)}`,
       description: formatList(names),
     }),

@@ -14,7 +14,7 @@ import { useDisclosure } from "../../../shared/hooks/useDisclosure";
 import { useSearchQuery } from "../../../shared/hooks/useSearchQuery";
 import { useToday } from "../../../shared/hooks/useToday";
 import { getYear } from "../../../shared/lib/civilDate";
-import { getYearRange } from "../../../shared/lib/dateRanges";
+import { getYearRangeFrom } from "../../../shared/lib/dateRanges";
 import { ExportFooter } from "../../export/components/ExportFooter";
 import { NameDayExportSheet } from "../components/NameDayExportSheet";
 import { NameDayListRow } from "../components/NameDayListRow";
@@ -44,7 +44,7 @@ function getSearchText({ names, people }) {
 }
 
 export function NameDaysScreen({ navigation }) {
-  const year = getYear(useToday());
+  const today = useToday();
   const { matches, customNameDays, access } = useNameDayMatches();
   const [filterId, setFilterId] = useState("all");
   const search = useSearchQuery();
@@ -52,11 +52,11 @@ export function NameDaysScreen({ navigation }) {
   const filter = FILTERS.find(({ id }) => id === filterId);
 
   const yearEntries = useMemo(
-    () => listNameDayEntries(getYearRange(year), matches, customNameDays),
-    [year, matches, customNameDays],
+    () => listNameDayEntries(getYearRangeFrom(today), matches, customNameDays),
+    [today, matches, customNameDays],
   );
   const entries = useMemo(() => yearEntries.filter(filter.matchesEntry), [yearEntries, filter]);
-  const { rows, initialIndex } = useDatedRows(entries, getSearchText, search.query);
+  const rows = useDatedRows(entries, getSearchText, search.query);
   const renderRow = useCallback(
     (entry) => <NameDayListRow entry={entry} showsPeopleFirst={filterId === "contacts"} />,
     [filterId],
@@ -82,7 +82,7 @@ export function NameDaysScreen({ navigation }) {
           key={filterId}
           search={search}
           rows={rows}
-          initialIndex={initialIndex}
+
           renderRow={renderRow}
         />
         {search.query === "" && <ExportFooter onPress={exportSheet.open} />}
@@ -100,7 +100,7 @@ export function NameDaysScreen({ navigation }) {
         <FilterChips filters={FILTERS} selectedId={filterId} onSelect={setFilterId} />
       </ChipBar>
       {renderContent()}
-      <NameDayExportSheet {...exportSheet.props} initialYear={year} />
+      <NameDayExportSheet {...exportSheet.props} initialYear={getYear(today)} />
     </Screen>
   );
 }

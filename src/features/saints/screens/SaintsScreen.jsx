@@ -9,41 +9,33 @@ import { useDisclosure } from "../../../shared/hooks/useDisclosure";
 import { useSearchQuery } from "../../../shared/hooks/useSearchQuery";
 import { useToday } from "../../../shared/hooks/useToday";
 import { getYear } from "../../../shared/lib/civilDate";
-import { getYearRange } from "../../../shared/lib/dateRanges";
+import { getYearRangeFrom } from "../../../shared/lib/dateRanges";
 import { ExportFooter } from "../../export/components/ExportFooter";
 import { YearExportSheet } from "../../export/components/YearExportSheet";
 import { SaintItemRow } from "../components/SaintItemRow";
 import { listSaintItems } from "../lib/saintDays";
 
-function getSearchText({ item }) {
+function getSearchText(item) {
   return `${item.title} ${item.subtitle}`;
 }
 
 export function SaintsScreen() {
   const today = useToday();
-  const year = getYear(today);
+
   const search = useSearchQuery();
   const exportSheet = useDisclosure();
-  const entries = useMemo(
-    () =>
-      listSaintItems(getYearRange(year)).map((item) => ({
-        key: item.key,
-        date: item.startDate,
-        item,
-      })),
-    [year],
-  );
-  const { rows, initialIndex } = useDatedRows(entries, getSearchText, search.query);
+  const items = useMemo(() => listSaintItems(getYearRangeFrom(today)), [today]);
+  const rows = useDatedRows(items, getSearchText, search.query);
   const renderRow = useCallback(
-    ({ item, date }) => (
+    (item) => (
       <SaintItemRow
         item={item}
         leading={
           <DateColumn
             hasMonth
-            hasWeekday={false}
-            date={date}
-            color={date === today ? "accent" : "text"}
+
+            date={item.startDate}
+            color={item.startDate === today ? "accent" : "text"}
           />
         }
       />
@@ -58,14 +50,14 @@ export function SaintsScreen() {
       <SearchResultList
         search={search}
         rows={rows}
-        initialIndex={initialIndex}
+
         renderRow={renderRow}
       />
       {search.query === "" && <ExportFooter onPress={exportSheet.open} />}
       <YearExportSheet
         {...exportSheet.props}
         category="saint"
-        initialYear={year}
+        initialYear={getYear(today)}
         itemsTitle="Jours"
         listItems={listSaintItems}
       />
