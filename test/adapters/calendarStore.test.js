@@ -6,6 +6,10 @@ import { device, insertEvent, resetDevice } from "../support/mockExpoCalendar";
 jest.mock("expo-calendar", () => require("../support/mockExpoCalendar").rootApi);
 jest.mock("expo-calendar/legacy", () => require("../support/mockExpoCalendar").legacyApi);
 
+jest.mock("expo-linking", () => ({
+  openURL: async (url) => require("../support/mockExpoCalendar").device.openedEvents.push(url),
+}));
+
 const NATIONAL_DAY = {
   calendarId: "1",
   title: "Fête nationale",
@@ -111,7 +115,7 @@ test("switching to a timed event restores the device's time zone", async () => {
     endTime: Date.parse("2027-07-14T11:00"),
   };
   await store.updateEvent(await store.createEvent(NATIONAL_DAY), { schedule });
-  expect(device.updates[0].timeZone).toBe(process.env.TZ);
+  expect(device.updates.at(-1).timeZone).toBe(process.env.TZ);
 });
 
 test("updating a deleted event resolves to false", async () => {
@@ -140,9 +144,18 @@ test.each([{ recurrenceRule: { frequency: "weekly" } }, { originalId: "9" }, { i
 test("opens the listed occurrence in the system calendar", async () => {
   insertEvent(DENTIST);
   await store.openEvent(await store.findEvent("1"));
+  const start = new Date("2027-05-11T10:00");
   expect(device.openedEvents).toEqual([
-    { id: "1", instanceStartDate: new Date("2027-05-11T10:00").toISOString() },
+    Platform.select({
+      ios: { id: "1", instanceStartDate: start.toISOString() },
+      android: `content://com.android.calendar/time/${start.getTime()}`,
+    }),
   ]);
+});
+
+test("reads an event whose recurrence rule is empty", async () => {
+  insertEvent({ ...DENTIST, recurrenceRule: "" });
+  expect(await store.findEvent("1")).toMatchObject({ title: "Dentiste", isRecurring: false });
 });
 
 test("an unsynchronized calendar is writable on iOS only", async () => {

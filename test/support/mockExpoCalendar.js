@@ -100,6 +100,7 @@ function wrapCalendar(calendar) {
 
 export const rootApi = {
   EntityTypes: { EVENT: "event" },
+  ExpoCalendarEvent: { get: async (eventId) => device.events.find(({ id }) => id === eventId) },
   getCalendarPermissions: async () => device.permission,
   requestCalendarPermissions: async () => device.permission,
   async getCalendars(entityType) {
@@ -118,6 +119,7 @@ export const legacyApi = {
   async getEventAsync(eventId) {
     const event = device.events.find(({ id }) => id === eventId);
     if (!event) throw createCodedError(isAndroid ? "E_EVENT_NOT_FOUND" : "ERR_EVENT_NOT_FOUND");
+    if (isAndroid && event.recurrenceRule === "") throw new Error("Malformed recurrence rule");
     return event;
   },
   async deleteEventAsync(eventId) {

@@ -2,6 +2,7 @@
 // see docs/device-behaviour.md before changing a call.
 import * as Calendar from "expo-calendar";
 import * as LegacyCalendar from "expo-calendar/legacy";
+import * as Linking from "expo-linking";
 import pLimit from "p-limit";
 import { Platform } from "react-native";
 import { addDays, toLocalInstant } from "../../shared/lib/civilDate";
@@ -75,6 +76,9 @@ async function findEvent(eventId) {
     return toDeviceEvent(await LegacyCalendar.getEventAsync(eventId));
   } catch (error) {
     if (NOT_FOUND_CODES.includes(error.code)) return null;
+    // On Android, the legacy reader throws on the empty recurrence rule that some accounts store.
+    if (Platform.OS === "android")
+      return toDeviceEvent(await Calendar.ExpoCalendarEvent.get(eventId));
     throw error;
   }
 }
@@ -97,6 +101,10 @@ async function updateEvent(eventId, changes) {
   );
   const nativeEvent = candidates.find((candidate) => String(candidate.id) === eventId);
   if (!nativeEvent) throw new Error(`eventId ${eventId} is not listed on ${event.startDate}`);
+
+  // The iOS module sets the dates before the all-day flag, while EventKit would still drop their times.
+  if (Platform.OS === "ios" && event.allDay && changes.schedule?.allDay === false)
+    await nativeEvent.update({ allDay: false });
   await nativeEvent.update(toNativeChanges(event, changes));
   return true;
 }
@@ -121,6 +129,13 @@ async function createLocalCalendar() {
 }
 
 async function openEvent(event) {
+  // Android's event intent names the series but not the occurrence, so its day opens instead.
+  if (Platform.OS === "android") {
+    const time = event.startTime ?? toLocalInstant(event.startDate, "12:00").getTime();
+    await Linking.openURL(`content://com.android.calendar/time/${time}`);
+    return;
+  }
+
   const instanceStartDate = toNativeDates(event).startDate.toISOString();
   await LegacyCalendar.openEventInCalendarAsync(
     { id: event.id, instanceStartDate },
