@@ -27,14 +27,16 @@ export function removeRepeatedEvents(eventItems, ownItems) {
   const ownItemsByDate = groupBy(ownItems, (item) => item.startDate);
 
   function isRepeated({ event, calendar, title, startDate }) {
+    if (!event.allDay) return false;
     const sameDayItems = ownItemsByDate.get(startDate) ?? [];
     const itemKey = findExportedItemKey(event.notes);
     // Another zone's exported holidays repeat nothing, so they stay visible.
     if (itemKey?.startsWith("schoolHoliday:"))
       return sameDayItems.some((item) => item.key === itemKey);
-    if (itemKey !== null) return true;
+    // The other keys contain their date; an export that the user has moved stays visible.
+    if (itemKey !== null) return itemKey.includes(startDate);
 
-    if (!event.allDay || calendar.isWritable) return false;
+    if (calendar.isWritable) return false;
     const paddedTitle = ` ${normalizeSearchText(title)} `;
     return sameDayItems.some(
       (item) =>

@@ -109,6 +109,15 @@ export async function exportItems({
   }
 }
 
+/** A series, a timed event, or a copy on another date has become the user's own. */
+function isRemovable(event, record) {
+  return (
+    !event.isRecurring &&
+    event.allDay &&
+    (event.id === record.deviceEventId || event.startDate === record.startDate)
+  );
+}
+
 /** Deletes the events of `exportedScopes` (from listExportedScopes) whose record and marker both match. */
 export async function removeExports({
   calendarStore,
@@ -127,8 +136,7 @@ export async function removeExports({
 
     async function removeRecord(record) {
       const event = await findExportedEvent(record.itemKey, record);
-      // An event that the user has turned into a series is theirs now.
-      const isKept = event?.isRecurring === true;
+      const isKept = event !== null && !isRemovable(event, record);
       if (event && !isKept) await calendarStore.deleteEvent(event.id);
       records.delete(record.itemKey);
       await saveRecords(storage, scope, records);

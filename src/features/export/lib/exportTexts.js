@@ -33,7 +33,7 @@ export function formatExportCounts({ added, skipped, failed }) {
 export function formatRemovalCounts({ removed, skipped, failed }) {
   return joinDetails(
     formatCount(removed, "retiré"),
-    skipped > 0 && formatCount(skipped, "conservé car récurrent", "conservés car récurrents"),
+    skipped > 0 && formatCount(skipped, "conservé car modifié", "conservés car modifiés"),
     failed > 0 && formatCount(failed, "échec"),
   );
 }

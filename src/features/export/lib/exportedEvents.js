@@ -7,7 +7,13 @@ import { findExportedItemKey } from "../../../shared/lib/exportMarker";
  * which gives the event that carries that item's marker, or null when it is confirmed gone.
  */
 export async function createExportedEventFinder(calendarStore, ranges) {
-  const events = await calendarStore.listEvents(getEnclosingRange(ranges));
+  const writableIds = (await calendarStore.listCalendars())
+    .filter(({ isWritable }) => isWritable)
+    .map(({ id }) => id);
+  // A marker in a read-only calendar comes from someone else's export.
+  const events = (await calendarStore.listEvents(getEnclosingRange(ranges))).filter(
+    ({ calendarId }) => writableIds.includes(calendarId),
+  );
   const eventsByItemKey = groupBy(events, (event) => findExportedItemKey(event.notes));
 
   return async function findExportedEvent(itemKey, record) {
