@@ -7,6 +7,7 @@ import {
   createNewDraft,
   getDraftChanges,
   moveDraftStart,
+  setDraftAllDay,
   toSchedule,
 } from "../../src/features/events/lib/eventDraft";
 import { formatEventTime } from "../../src/features/events/lib/eventTexts";
@@ -38,6 +39,14 @@ test("moving an all-day start keeps the number of days", () => {
   expect(toSchedule(moveDraftStart(draft, new Date("2027-03-27T09:00")))).toMatchObject({
     startDate: "2027-03-27",
     endDate: "2027-03-30",
+  });
+});
+
+test("an event that ends at midnight becomes one whole day", () => {
+  const draft = createNewDraft("2027-05-06", new Date("2027-05-06T22:30"));
+  expect(toSchedule(setDraftAllDay(draft, true))).toMatchObject({
+    startDate: "2027-05-06",
+    endDate: "2027-05-07",
   });
 });
 
@@ -73,7 +82,7 @@ test("over-long notes from another app stay valid", () => {
 });
 
 test.each([
-  ["2027-07-28", "De 18:00 au 4 août à 11:00"],
+  ["2027-07-28", "Dès 18:00, jusqu’au 4 août à 11:00"],
   ["2027-08-01", "Jusqu’au 4 août"],
   ["2027-08-04", "Jusqu’à 11:00"],
 ])("a multi-day event on %s reads « %s »", (date, expected) => {

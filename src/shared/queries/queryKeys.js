@@ -7,7 +7,7 @@ export const queryKeys = {
   // Prefix of every event query.
   events: ["events"],
   eventsInRange: ({ startDate, endDate }) => ["events", startDate, endDate],
-  event: ({ id, startDate }) => ["events", "byId", id, startDate],
+  event: ({ id, startDate, startTime }) => ["events", "byId", id, startTime ?? startDate],
   exportedScopes: ["exportedScopes"],
   isOnline: (attemptIndex) => ["isOnline", attemptIndex],
 };

@@ -9,7 +9,7 @@ import { useServices } from "../../../shared/hooks/useServices";
 import { useToday } from "../../../shared/hooks/useToday";
 import { getLocalDate, getYear } from "../../../shared/lib/civilDate";
 import { formatShortDate, formatTime } from "../../../shared/lib/frenchDates";
-import { applyPickedValue, moveDraftStart } from "../lib/eventDraft";
+import { applyPickedValue, moveDraftStart, setDraftAllDay } from "../lib/eventDraft";
 
 const MODE_LABELS = { date: "Date", time: "Heure" };
 
@@ -69,7 +69,7 @@ export function ScheduleFields({ draft, errors, onChange }) {
       <ToggleRow
         title="Toute la journée"
         isOn={draft.allDay}
-        onChange={(allDay) => onChange({ ...draft, allDay })}
+        onChange={(allDay) => onChange(setDraftAllDay(draft, allDay))}
       />
       <InstantField
         label="Début"

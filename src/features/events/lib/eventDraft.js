@@ -63,6 +63,16 @@ export function moveDraftStart(draft, start) {
   return { ...draft, start, end };
 }
 
+/** An end at midnight closes the previous day, so switching to all-day must not add one. */
+export function setDraftAllDay(draft, allDay) {
+  const endsAtMidnight = allDay && draft.end > draft.start && formatTime(draft.end) === "00:00";
+  return {
+    ...draft,
+    allDay,
+    end: endsAtMidnight ? dayjs(draft.end).subtract(1, "minute").toDate() : draft.end,
+  };
+}
+
 export function toSchedule({ allDay, start, end }) {
   if (allDay)
     return {

@@ -17,7 +17,7 @@ export function formatEventTime(event, date) {
   if (event.startDate === lastDate)
     return event.startTime === event.endTime ? startText : `${startText} – ${endText}`;
   if (date === event.startDate)
-    return `De ${startText} au ${formatDate(getLocalDate(event.endTime))} à ${endText}`;
+    return `Dès ${startText}, jusqu’au ${formatDate(getLocalDate(event.endTime))} à ${endText}`;
   return date === lastDate ? `Jusqu’à ${endText}` : `Jusqu’au ${formatDate(lastDate)}`;
 }
 

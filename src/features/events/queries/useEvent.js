@@ -12,7 +12,14 @@ export function useEvent(listedEvent) {
     const occurrences = (await calendarStore.listEvents(listedEvent)).filter(
       ({ id }) => id === listedEvent.id,
     );
-    return occurrences.find(({ startDate }) => startDate === listedEvent.startDate) ?? null;
+    const sameDayOccurrences = occurrences.filter(
+      ({ startDate }) => startDate === listedEvent.startDate,
+    );
+    return (
+      sameDayOccurrences.find(({ startTime }) => startTime === listedEvent.startTime) ??
+      sameDayOccurrences[0] ??
+      null
+    );
   }
 
   const { data, ...access } = useProtectedQuery(
