@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { HiddenContactsProvider } from "../features/birthdays/components/HiddenContactsProvider";
 import { ServicesContext } from "../shared/hooks/useServices";
 import { createQueryClient } from "../shared/queries/queryClient";
 import "../shared/styles/global.css";
@@ -33,7 +34,9 @@ export function App({ services }) {
               <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => queryClient.clear()}>
                 <TodayProvider>
                   <BackgroundTasks />
-                  <AppNavigation />
+                  <HiddenContactsProvider>
+                    <AppNavigation />
+                  </HiddenContactsProvider>
                 </TodayProvider>
               </ErrorBoundary>
             </ThemeProvider>

@@ -14,6 +14,26 @@ test("the mascot announces a public holiday and a birthday", async () => {
   expect(screen.getByTestId("mascot-party", { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
+test("the mascot does not celebrate a day of remembrance", async () => {
+  await renderApp({ now: "2027-11-11T08:00" });
+  expect(screen.getByText("Jour férié : Armistice 1918.")).toBeOnTheScreen();
+  expect(screen.getByTestId("mascot-idle", { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test("a hidden person has no name day", async () => {
+  await renderApp({ contacts: [buildContact("Prudence Morel", "--05-08")] });
+  await press("Prudence Morel", "Masquer");
+  expect(screen.queryByText("C’est sa fête")).toBeNull();
+});
+
+test("an export that the user has moved is shown", async () => {
+  const notes = "Ajouté par Almacoq\n[almacoq:feast:mothers-day:2027-05-30]";
+  await renderApp({
+    events: [buildAllDayEvent("Chez Maman", "2027-05-06", "2027-05-07", { notes })],
+  });
+  expect(screen.getByText("Chez Maman")).toBeOnTheScreen();
+});
+
 test("a quiet day counts down to the next public holiday and break", async () => {
   await renderApp({ now: "2027-01-12T08:00" });
   expect(getControl("Prochain jour férié")).toHaveTextContent(/Lundi de Pâques76jours/);

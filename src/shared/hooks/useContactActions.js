@@ -36,7 +36,7 @@ export function useContactActions() {
     } else if (phoneNumbers.length === 0) {
       showDialog({
         title: "Aucun numéro",
-        message: `La fiche de ${person.displayName} ne contient pas de numéro de téléphone.`,
+        message: `${person.displayName} n’a pas de numéro de téléphone dans vos contacts.`,
         actions: [{ label: "Ajouter un numéro", onPress: () => editContact(person) }],
       });
     } else {

@@ -51,14 +51,14 @@ function PersonDetail({ person, isHidden, onHide }) {
       <PersonNameDays person={person} />
       {isHidden ? (
         <Button
-          label="Rétablir cet anniversaire"
+          label="Rétablir cette personne"
           variant="text"
           className="mt-3"
           onPress={() => restorePerson(person)}
         />
       ) : (
         <Button
-          label="Masquer cet anniversaire"
+          label="Masquer cette personne"
           variant="destructiveText"
           className="mt-3"
           onPress={onHide}
@@ -84,7 +84,7 @@ export function BirthdayDetailScreen({ navigation, route }) {
   function hideWithUndo() {
     hidePerson(person);
     navigation.goBack();
-    showToast(`Anniversaire masqué\u00a0: ${person.displayName}`, {
+    showToast(`Personne masquée\u00a0: ${person.displayName}`, {
       label: "Annuler",
       onPress: () => restorePerson(person),
     });

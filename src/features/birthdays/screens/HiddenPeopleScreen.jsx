@@ -37,7 +37,7 @@ export function HiddenPeopleScreen({ navigation }) {
       <EmptyState
         pose="idle"
         title="Aucune personne masquée"
-        message="Un anniversaire se masque depuis sa fiche. Le contact reste dans votre téléphone."
+        message="Masquer une personne depuis sa fiche retire son anniversaire et sa fête. Le contact reste dans votre téléphone."
         actionLabel="Voir les anniversaires"
         onAction={() => navigation.popTo("Tabs", { screen: "Birthdays" })}
       />

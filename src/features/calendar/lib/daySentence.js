@@ -33,6 +33,13 @@ export function composeDaySentence(today, items) {
       after: EXCLAMATION,
     };
   }
+  if (publicHoliday?.feast.isSolemn)
+    return {
+      pose: "idle",
+      before: "Jour férié\u00a0: ",
+      emphasis: publicHoliday.title,
+      after: ".",
+    };
   if (publicHoliday)
     return {
       pose: "party",

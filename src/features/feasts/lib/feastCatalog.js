@@ -19,8 +19,9 @@ export function findFeast(feastId) {
   return FEASTS_BY_ID.get(feastId) ?? null;
 }
 
-export function getTraditionLabel(feast) {
-  return TRADITIONS.find(({ id }) => id === feast.tradition).singularLabel;
+/** A day that is not a celebration has a `label` of its own. */
+export function getFeastLabel(feast) {
+  return feast.label ?? TRADITIONS.find(({ id }) => id === feast.tradition).singularLabel;
 }
 
 export function isPublicHolidayIn(feast, zone) {
@@ -53,7 +54,7 @@ export function listFeastNotes(feast) {
   const startsInEvening = feast.tradition === "jewish" || feast.tradition === "muslim";
   return [
     isEstimated(feast) && `${ESTIMATE_LABEL}, selon l’observation de la lune.`,
-    startsInEvening && "La fête commence la veille au soir.",
+    startsInEvening && "Cette journée commence la veille au soir.",
     feast.note,
   ].filter(Boolean);
 }

@@ -3,7 +3,7 @@ import { listYears, overlapsRange } from "../../../shared/lib/dateRanges";
 import {
   ESTIMATE_LABEL,
   findFeast,
-  getTraditionLabel,
+  getFeastLabel,
   isEstimated,
   isFeastHidden,
   isObservedIn,
@@ -17,7 +17,7 @@ const MAX_FEAST_DAYS = 8;
 function getSubtitle(feast, isPublicHoliday) {
   if (isEstimated(feast)) return ESTIMATE_LABEL;
   if (feast.regionalLabel && !isPublicHoliday) return feast.regionalLabel;
-  return getTraditionLabel(feast);
+  return getFeastLabel(feast);
 }
 
 export function toFeastItem({ feastId, date, endDate }, zone) {

@@ -23,7 +23,7 @@ import { FeastBadges } from "../components/FeastBadges";
 import { FeastReminderControls } from "../components/FeastReminderControls";
 import { useFeastFilter } from "../hooks/useFeastFilter";
 import { useFeastVisibility } from "../hooks/useFeastVisibility";
-import { findFeast, getTraditionLabel, listFeastNotes } from "../lib/feastCatalog";
+import { findFeast, getFeastLabel, listFeastNotes } from "../lib/feastCatalog";
 import { listZoneFeastItems, toFeastItem } from "../lib/feastItems";
 import { listOccurrencesOfFeast } from "../lib/feastOccurrences";
 
@@ -76,7 +76,7 @@ export function FeastDetailScreen({ navigation, route }) {
           title={feast.nameFr}
           subtitle={capitalizeText(formatDateRange(item))}
         >
-          <Badge label={getTraditionLabel(feast)} tone="feast" />
+          <Badge label={getFeastLabel(feast)} tone="feast" />
           <FeastBadges item={item} />
         </DetailHero>
         <Card className="gap-3 p-4">

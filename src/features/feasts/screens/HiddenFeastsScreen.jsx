@@ -7,7 +7,7 @@ import { ScreenHeader } from "../../../shared/components/ScreenHeader";
 import { SectionTitle } from "../../../shared/components/SectionTitle";
 import { TraditionToggles } from "../components/TraditionToggles";
 import { setFeastHidden, useFeastFilter } from "../hooks/useFeastFilter";
-import { findFeast, getTraditionLabel } from "../lib/feastCatalog";
+import { findFeast, getFeastLabel } from "../lib/feastCatalog";
 
 export function HiddenFeastsScreen({ navigation }) {
   const hiddenFeasts = useFeastFilter().hiddenFeastIds.map(findFeast).filter(Boolean);
@@ -26,7 +26,7 @@ export function HiddenFeastsScreen({ navigation }) {
             <Row
               key={feast.id}
               title={feast.nameFr}
-              subtitle={getTraditionLabel(feast)}
+              subtitle={getFeastLabel(feast)}
               action={
                 <Chip
                   label="Rétablir"

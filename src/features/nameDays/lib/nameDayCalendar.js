@@ -1,6 +1,5 @@
 import { addDays, getObservedDate } from "../../../shared/lib/civilDate";
 import { compareStrings, groupBy } from "../../../shared/lib/collections";
-import { memoizeByReference } from "../../../shared/lib/memoization";
 import { getContactNameKey, mergeContacts } from "../../../shared/lib/contactPeople";
 import { containsDate, listYears } from "../../../shared/lib/dateRanges";
 import { formatList } from "../../../shared/lib/frenchText";
@@ -13,13 +12,13 @@ const PRIMARY_FIRST_NAME_DAYS = [
   ...nameDays.filter(({ isPrimary }) => !isPrimary),
 ];
 
-const groupPeopleByFirstName = memoizeByReference((contacts) => {
+function groupPeopleByFirstName(contacts) {
   const namedContacts = contacts.filter(
     (contact) => !contact.isCompany && contact.firstName !== "",
   );
   const people = [...groupBy(namedContacts, getContactNameKey).values()].map(mergeContacts);
   return groupBy(people, (person) => person.firstName);
-});
+}
 
 /** Returns `[{ month, day, people }]`: one entry for each first name and day on which it is celebrated. */
 export function matchContacts(contacts, customNameDays) {
@@ -72,13 +71,6 @@ function createItem(date, keySuffix, fields) {
   };
 }
 
-function formatDisplayNames(people, maxCount) {
-  return formatList(
-    people.map(({ displayName }) => displayName),
-    maxCount,
-  );
-}
-
 /** Returns one CalendarItem per celebrated person, or one for the whole day when there are many. */
 export function listNameDayItems(range, matches) {
   return [...groupByObservedDate(matches, range)].flatMap(([date, dayMatches]) => {
@@ -86,7 +78,10 @@ export function listNameDayItems(range, matches) {
     if (people.length > MAX_UNGROUPED_PEOPLE) {
       return [
         createItem(date, "group", {
-          title: formatDisplayNames(people, 3),
+          title: formatList(
+            people.map(({ displayName }) => displayName),
+            3,
+          ),
           subtitle: "C’est leur fête",
           people,
         }),
@@ -102,7 +97,7 @@ export function listNameDayItems(range, matches) {
   });
 }
 
-/** Returns one export item per first name and day, for the contacts and the custom names. */
+/** Returns one export item per first name and day. A calendar can be shared, so no contact's full name is in it. */
 export function listPersonalExportItems(range, matches, customNameDays) {
   const namedMatches = matches.map((match) => ({ ...match, firstName: match.people[0].firstName }));
   return [...groupByObservedDate([...customNameDays, ...namedMatches], range)].flatMap(
@@ -111,10 +106,6 @@ export function listPersonalExportItems(range, matches, customNameDays) {
         ([normalizedName, group]) =>
           createItem(date, `name:${encodeURIComponent(normalizedName)}`, {
             title: `Bonne fête ${group[0].firstName}`,
-            description: formatDisplayNames(
-              group.flatMap(({ people = [] }) => people),
-              20,
-            ),
           }),
       ),
   );
