@@ -57,6 +57,12 @@ test("search ignores case and accents, up to two years ahead", async () => {
   expect(screen.getByText("Réunion de l’école")).toBeOnTheScreen();
 });
 
+test("search finds a contact's birthday and name day", async () => {
+  await openAgenda({ contacts: [buildContact("Zoé Lefèvre", "--09-09")] });
+  await typeText(SEARCH_LABEL, "zoe lefevre");
+  expect(new Set(listTexts(/^(Anniversaire|C’est sa fête)$/)).size).toBe(2);
+});
+
 test("search finds saints", async () => {
   await openAgenda();
   await typeText(SEARCH_LABEL, "ste genevieve");

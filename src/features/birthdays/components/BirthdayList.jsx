@@ -14,7 +14,7 @@ function buildRows(items, query, year) {
   if (query !== "") {
     const matchesQuery = createSearchMatcher(query);
     return insertMonthRows(
-      items.filter((item) => matchesQuery(item.person.nameKey)),
+      items.filter((item) => matchesQuery(item.searchKey)),
       year,
     );
   }

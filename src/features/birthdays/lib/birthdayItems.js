@@ -22,6 +22,7 @@ export function listBirthdayItems(range, people) {
           startDate: date,
           endDate,
           sourceId: person.key,
+          searchKey: person.nameKey,
           person,
           age,
         };

@@ -32,13 +32,14 @@ export function useAgenda(query, kind) {
     : getBrowsingRange(today, { ...pages, futurePageCount });
   const { items, calendarAccess, contactsAccess } = useCalendarItems(range);
 
-  const searchItems = useMemo(() => {
-    const saintItems = isSearching ? listSaintItems(getSearchRange(today)) : [];
-    return createSearchIndex(
-      sortItemsChronologically([...items, ...saintItems]),
-      getItemSearchText,
-    );
-  }, [items, isSearching, today]);
+  const saintItems = useMemo(
+    () => (isSearching ? listSaintItems(getSearchRange(today)) : []),
+    [isSearching, today],
+  );
+  const searchItems = useMemo(
+    () => createSearchIndex(sortItemsChronologically([...items, ...saintItems]), getItemSearchText),
+    [items, saintItems],
+  );
 
   const { rows, pastResultCount } = useMemo(() => {
     const matchingItems = searchItems(query).filter((item) => kind === "all" || item.kind === kind);

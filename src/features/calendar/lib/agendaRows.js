@@ -30,8 +30,7 @@ export function getSearchRange(today) {
   );
 }
 
-export function getItemSearchText({ kind, title, subtitle, people }) {
-  if (kind === "nameDay") return people.map(({ displayName }) => displayName).join(" ");
+export function getItemSearchText({ kind, title, subtitle }) {
   return kind === "saint" || kind === "event" ? `${title} ${subtitle}` : title;
 }
 

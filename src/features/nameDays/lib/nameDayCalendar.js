@@ -83,6 +83,7 @@ export function listNameDayItems(range, matches) {
             3,
           ),
           subtitle: "C’est leur fête",
+          searchKey: people.map(({ nameKey }) => nameKey).join(" "),
           people,
         }),
       ];
@@ -91,6 +92,7 @@ export function listNameDayItems(range, matches) {
       createItem(date, person.contactIds[0], {
         title: person.displayName,
         subtitle: "C’est sa fête",
+        searchKey: person.nameKey,
         people: [person],
       }),
     );
