@@ -30,7 +30,9 @@ export function useAgenda(query, kind) {
   const range = isSearching
     ? getSearchRange(today)
     : getBrowsingRange(today, { ...pages, futurePageCount });
-  const { items, calendarAccess, contactsAccess } = useCalendarItems(range);
+  const { items, calendarAccess, contactsAccess } = useCalendarItems(range, {
+    isSingleQuery: isSearching,
+  });
 
   const saintItems = useMemo(
     () => (isSearching ? listSaintItems(getSearchRange(today)) : []),
@@ -53,6 +55,8 @@ export function useAgenda(query, kind) {
       : { rows: buildAgendaRows(matchingItems, range.startDate, today), pastResultCount: 0 };
   }, [searchItems, query, kind, isSearching, pastResultsQuery, range.startDate, today]);
 
+  const lastRowDate = rows[rows.length - 1]?.date ?? range.startDate;
+
   return {
     rows,
     range,
@@ -68,8 +72,6 @@ export function useAgenda(query, kind) {
     canLoadLater: !isSearching && range.endDate < COVERED_RANGE.endDate,
     loadLater: () => setPages({ ...pages, futurePageCount: futurePageCount + pageStep }),
     // Loading on scroll stops at an empty step; otherwise a short list would load every year to 2100.
-    isLastStepEmpty: !(
-      rows[rows.length - 1]?.date >= addDays(range.endDate, -pageStep * PAGE_DAYS)
-    ),
+    isLastStepEmpty: lastRowDate < addDays(range.endDate, -pageStep * PAGE_DAYS),
   };
 }

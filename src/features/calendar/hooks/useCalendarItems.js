@@ -13,12 +13,12 @@ import { removeRepeatedEvents } from "../lib/calendarItems";
  * Returns the unsorted CalendarItems of every source but the saints in a date range. Reference
  * items are there from the first render; contacts and events join them when the device answers.
  */
-export function useCalendarItems({ startDate, endDate }) {
+export function useCalendarItems({ startDate, endDate }, eventOptions) {
   const range = useMemo(() => ({ startDate, endDate }), [startDate, endDate]);
   const feastFilter = useFeastFilter();
   const { people, access: contactsAccess } = useBirthdayPeople();
   const { matches } = useNameDayMatches();
-  const { items: eventItems, access: calendarAccess } = useEventItems(range);
+  const { items: eventItems, access: calendarAccess } = useEventItems(range, eventOptions);
 
   const ownItems = useMemo(
     () => [

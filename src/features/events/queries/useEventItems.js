@@ -10,14 +10,6 @@ import { usePreferencesStore } from "../../../shared/stores/preferencesStore";
 import { isCalendarVisible } from "../lib/calendarVisibility";
 import { listEventItems } from "../lib/eventItems";
 
-const MAX_MONTHLY_QUERIES = 24;
-
-/** Months are cached one by one. A search spans years, and is one query so that it is merged once. */
-function listQueryRanges(range) {
-  const monthKeys = listMonthKeys(range);
-  return monthKeys.length > MAX_MONTHLY_QUERIES ? [range] : monthKeys.map(getMonthRange);
-}
-
 function combineResults(results) {
   return {
     pages: results.map((result) => result.data).filter(Boolean),
@@ -25,15 +17,16 @@ function combineResults(results) {
   };
 }
 
-/** Returns the CalendarItems of the visible calendars in `range`, and the `access` state of the calendar. */
-export function useEventItems(range) {
+/** Returns the CalendarItems of the visible calendars in `range`, and the `access` state of the calendar. Months are cached one by one, unless `isSingleQuery`: a search spans years and is indexed once. */
+export function useEventItems(range, { isSingleQuery = false } = {}) {
   const { calendarStore } = useServices();
   const queryClient = useQueryClient();
   const { calendars, status: calendarsStatus, permission, retry } = useCalendars();
   const choices = usePreferencesStore((state) => state.calendarVisibility);
 
+  const queryRanges = isSingleQuery ? [range] : listMonthKeys(range).map(getMonthRange);
   const { pages, status } = useQueries({
-    queries: listQueryRanges(range).map((queryRange) => ({
+    queries: queryRanges.map((queryRange) => ({
       queryKey: queryKeys.eventsInRange(queryRange),
       queryFn: async () => ({
         startDate: queryRange.startDate,

@@ -1,3 +1,5 @@
+import AlarmClock from "lucide-react-native/icons/alarm-clock";
+import Landmark from "lucide-react-native/icons/landmark";
 import Church from "lucide-react-native/icons/church";
 import Flag from "lucide-react-native/icons/flag";
 import Flame from "lucide-react-native/icons/flame";
@@ -13,9 +15,14 @@ export const TRADITION_ICONS = {
   muslim: MoonStar,
 };
 
+const LABEL_ICONS = { Commémoration: Landmark, "Changement d’heure": AlarmClock };
+
 /** Returns the `icon` and `tone` of a feast's CalendarItem. */
 export function getFeastAppearance(item) {
   return item.isPublicHoliday
     ? { icon: Flag, tone: "publicHoliday" }
-    : { icon: TRADITION_ICONS[item.feast.tradition], tone: "feast" };
+    : {
+        icon: LABEL_ICONS[item.feast.label] ?? TRADITION_ICONS[item.feast.tradition],
+        tone: "feast",
+      };
 }
