@@ -63,6 +63,7 @@ module.exports = defineConfig([
   {
     rules: {
       eqeqeq: "error",
+      "import/order": ["error", { alphabetize: { order: "asc", caseInsensitive: true } }],
       "no-empty": "error",
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
       "prefer-const": "error",

@@ -8,7 +8,8 @@ import { createSampleCalendars, createSampleEvents } from "./sampleData/sampleEv
 
 const LARGE_SEED = 2027;
 
-// `status` is that of the three permissions. A scenario without contacts or events uses the samples.
+// `status` is that of the three permissions. A scenario without contacts or events uses the
+// samples.
 const SCENARIOS = {
   fresh: () => ({ status: "requestable", isOnboarded: false }),
   onboarded: () => ({}),

@@ -59,7 +59,10 @@ function correctLabel(label) {
   );
 }
 
-/** Drops the offices and titles, keeping every person: "Saint Pothin, sainte Blandine et leurs compagnons". */
+/**
+ * Drops the offices and titles, keeping every person: "Saint Pothin, sainte Blandine et leurs
+ * compagnons".
+ */
 function shortenLabel(label) {
   const [firstPart, ...otherParts] = label.split(", ");
   const personParts = otherParts.filter((part) =>

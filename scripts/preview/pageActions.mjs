@@ -1,6 +1,9 @@
 const CONTROL_ROLES = ["button", "tab", "radio", "checkbox", "switch", "link"];
 
-/** Returns the user's actions on `page`. A name matches from its start; the last match is the topmost screen's. */
+/**
+ * Returns the user's actions on `page`. A name matches from its start; the last match is the
+ * topmost screen's.
+ */
 export function createPageActions(page) {
   function findControl(name) {
     const pattern = new RegExp(`^${name.replace(/[?()+.]/g, "\\$&").replace(/ /g, "\\s")}`);

@@ -24,14 +24,20 @@ export function launchChromium() {
   return chromium.launch({ executablePath: findChromiumPath(), args: ["--disable-quic"] });
 }
 
-/** Serves dev/dist on a loopback port, unless PREVIEW_URL names a running preview, and starts Chromium. */
+/**
+ * Serves dev/dist on a loopback port, unless PREVIEW_URL names a running preview, and starts
+ * Chromium.
+ */
 export async function startPreview() {
   const server = createServer(sirv(PREVIEW_DIRECTORY, { dev: true })).listen(0, "127.0.0.1");
   await once(server, "listening");
   const baseUrl = process.env.PREVIEW_URL ?? `http://127.0.0.1:${server.address().port}`;
   const browser = await launchChromium();
 
-  /** Opens the app with the URL `parameters`. `errors` collects what the page throws or logs as an error. */
+  /**
+   * Opens the app with the URL `parameters`. `errors` collects what the page throws or logs as an
+   * error.
+   */
   async function openPage(parameters, pageOptions) {
     const page = await browser.newPage({
       viewport: { width: 390, height: 844 },

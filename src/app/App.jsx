@@ -14,7 +14,10 @@ import { ThemeProvider } from "./ThemeProvider";
 import { TodayProvider } from "./TodayProvider";
 import { usePersistedStores } from "./usePersistedStores";
 
-/** `services` are the device adapters, or their fakes. The splash screen covers the loading of stored data. */
+/**
+ * `services` are the device adapters, or their fakes. The splash screen covers the loading of
+ * stored data.
+ */
 export function App({ services }) {
   const [queryClient] = useState(createQueryClient);
   const isLoaded = usePersistedStores(services.storage);

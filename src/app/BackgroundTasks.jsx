@@ -29,7 +29,9 @@ function useContactChanges() {
   }, [contactStore, isGranted, reloadContacts]);
 }
 
-/** Keeps device data and reminders up to date. It renders nothing, so its updates redraw no screen. */
+/**
+ * Keeps device data and reminders up to date. It renders nothing, so its updates redraw no screen.
+ */
 export function BackgroundTasks() {
   const queryClient = useQueryClient();
 

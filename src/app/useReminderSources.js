@@ -9,7 +9,10 @@ import { useReminderStore } from "../notifications/stores/reminderStore";
 import { queryKeys } from "../shared/queries/queryKeys";
 import { useStorageFailureStore } from "../shared/stores/storageConnection";
 
-/** Returns the function that builds every reminder source, or null while one of their inputs is unknown. */
+/**
+ * Returns the function that builds every reminder source, or null while one of their inputs is
+ * unknown.
+ */
 export function useReminderSources() {
   const { people, access } = useBirthdayPeople();
   const feastFilter = useFeastFilter();

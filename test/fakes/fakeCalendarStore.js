@@ -21,7 +21,10 @@ export function buildCalendar(fields) {
   };
 }
 
-/** An in-memory CalendarStore. `events` is a Map by id that tests read and change as another app would. */
+/**
+ * An in-memory CalendarStore. `events` is a Map by id that tests read and change as another app
+ * would.
+ */
 export function createFakeCalendarStore({
   status = "granted",
   calendars = [buildCalendar({ id: "personal", title: "Personnel", isPrimary: true })],

@@ -1,6 +1,6 @@
 // These tests count work; durations are in the benchmark.
-import * as reminderSwitch from "../../src/notifications/hooks/useReminderSwitch";
 import { DayCell } from "../../src/features/calendar/components/DayCell";
+import * as reminderSwitch from "../../src/notifications/hooks/useReminderSwitch";
 import { buildContact } from "../fakes/fakeContactStore";
 import { buildAllDayEvent } from "../fakes/fakeEvents";
 import { renderApp } from "../support/renderApp";

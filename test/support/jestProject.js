@@ -13,7 +13,8 @@ function createJestProject(platform) {
     resolver: "react-native-worklets/jest/resolver",
     moduleNameMapper: {
       "\\.css$": "<rootDir>/test/support/emptyModule.js",
-      // Metro compiles this package from source; the worklets of its prebuilt form capture whole modules.
+      // Metro compiles this package from source; the worklets of its prebuilt form capture whole
+      // modules.
       "^@gorhom/bottom-sheet$": "<rootDir>/node_modules/@gorhom/bottom-sheet/src",
       "^lucide-react-native/icons/(.*)$":
         "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",

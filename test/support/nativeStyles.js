@@ -4,7 +4,10 @@ import { registerCSS, setupAllComponents } from "react-native-css-interop/test";
 
 let compiledCss;
 
-/** Makes class names produce their native styles, which Jest otherwise leaves out. Call it in beforeEach. */
+/**
+ * Makes class names produce their native styles, which Jest otherwise leaves out. Call it in
+ * beforeEach.
+ */
 export function registerNativeStyles() {
   compiledCss ??= execFileSync(
     process.execPath,

@@ -31,8 +31,8 @@ export function mountApp(services) {
 }
 
 /**
- * Launches the app at the local time `now`, onboarded in zone B unless `preferences` says otherwise,
- * and resolves to its fake services. `faults` maps a service name to its initial faults.
+ * Launches the app at the local time `now`, onboarded in zone B unless `preferences` says
+ * otherwise, and resolves to its fake services. `faults` maps a service name to its initial faults.
  */
 export async function renderApp({
   now = "2027-05-06T08:00",

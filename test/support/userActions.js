@@ -73,7 +73,9 @@ export async function relaunchApp(services) {
   await flushUpdates();
 }
 
-/** Returns the visible texts that match `pattern`, in display order until a list recycles its rows. */
+/**
+ * Returns the visible texts that match `pattern`, in display order until a list recycles its rows.
+ */
 export function listTexts(pattern) {
   return screen.queryAllByText(pattern).map((element) => [element.props.children].flat().join(""));
 }

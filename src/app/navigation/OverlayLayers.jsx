@@ -5,7 +5,10 @@ import { RootToast } from "../../shared/components/RootToast";
 import { useDialogStore } from "../../shared/stores/dialogStore";
 import { useSheetCountStore } from "../../shared/stores/sheetCountStore";
 
-/** Stacks sheets, the toast and the dialog over the screens, and hides what they cover from screen readers. */
+/**
+ * Stacks sheets, the toast and the dialog over the screens, and hides what they cover from screen
+ * readers.
+ */
 export function OverlayLayers({ children }) {
   const hasDialog = useDialogStore((state) => state.dialog !== null);
   const hasSheet = useSheetCountStore((state) => state.openCount > 0);

@@ -78,7 +78,9 @@ function getNativeTimeZones(allDay) {
   return { timeZone, endTimeZone: timeZone };
 }
 
-/** `draft` is a schedule with `title`, and optional `location`, `notes` and `alarmOffsetMinutes`. */
+/**
+ * `draft` is a schedule with `title`, and optional `location`, `notes` and `alarmOffsetMinutes`.
+ */
 export function toNativeDraft(draft) {
   const { title, location, notes, allDay, alarmOffsetMinutes = null } = draft;
   return {
@@ -95,7 +97,10 @@ export function toNativeDraft(draft) {
   };
 }
 
-/** `changes` has any of `title`, `location`, `notes` and `schedule`. Omitted fields are kept; null clears one. */
+/**
+ * `changes` has any of `title`, `location`, `notes` and `schedule`. Omitted fields are kept; null
+ * clears one.
+ */
 export function toNativeChanges(event, { schedule, ...textChanges }) {
   const isAllDayChanged = schedule !== undefined && schedule.allDay !== event.allDay;
   return {

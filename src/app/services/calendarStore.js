@@ -102,7 +102,8 @@ async function updateEvent(eventId, changes) {
   const nativeEvent = candidates.find((candidate) => String(candidate.id) === eventId);
   if (!nativeEvent) throw new Error(`eventId ${eventId} is not listed on ${event.startDate}`);
 
-  // The iOS module sets the dates before the all-day flag, while EventKit would still drop their times.
+  // The iOS module sets the dates before the all-day flag, while EventKit would still drop their
+  // times.
   if (Platform.OS === "ios" && event.allDay && changes.schedule?.allDay === false)
     await nativeEvent.update({ allDay: false });
   await nativeEvent.update(toNativeChanges(event, changes));

@@ -1,4 +1,5 @@
-// The root API of expo-contacts has no birthday field on Android, so this adapter uses the legacy one.
+// The root API of expo-contacts has no birthday field on Android, so this adapter uses the legacy
+// one.
 import * as Contacts from "expo-contacts/legacy";
 import { Platform } from "react-native";
 import { toPermissionStatus } from "../../shared/lib/permissionStatus";
@@ -12,7 +13,8 @@ async function queryContacts(query) {
 }
 
 export function createContactStore() {
-  // Android lists photo URIs at no cost. iOS writes a file per photo on every call, so it lists none.
+  // Android lists photo URIs at no cost. iOS writes a file per photo on every call, so it lists
+  // none.
   const listFields = [
     Name,
     FirstName,

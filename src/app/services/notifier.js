@@ -68,7 +68,10 @@ export function createNotifier(storage) {
     await storage.setItem(HANDLED_TAP_KEY, tapId);
   }
 
-  /** Calls `listener` with the `target` of each tapped notification, including one that launched the app. */
+  /**
+   * Calls `listener` with the `target` of each tapped notification, including one that launched the
+   * app.
+   */
   function subscribeToTaps(listener) {
     const handleResponse = (response) => handleTap(response, listener).catch(console.warn);
     const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);

@@ -7,7 +7,10 @@ import { useReminderSwitch } from "../hooks/useReminderSwitch";
 import { findNextFireDate } from "../lib/reminderPlan";
 import { OffsetChips } from "./OffsetChips";
 
-/** The switch and offsets of `reminder` (`{ setting, save }`). With `occurrenceDates`, it says when it fires next. */
+/**
+ * The switch and offsets of `reminder` (`{ setting, save }`). With `occurrenceDates`, it says when
+ * it fires next.
+ */
 export function ReminderControls({
   title = "Me le rappeler",
   subtitle,

@@ -26,7 +26,9 @@ export function getFirstFireDate(now, time) {
   return toLocalInstant(today, time) - now >= MIN_LEAD_TIME_MS ? today : addDays(today, 1);
 }
 
-/** Returns the next day that has a reminder, for `offsets` before the ascending `occurrenceDates`. */
+/**
+ * Returns the next day that has a reminder, for `offsets` before the ascending `occurrenceDates`.
+ */
 export function findNextFireDate({ occurrenceDates, offsets, now, time }) {
   const firstFireDate = getFirstFireDate(now, time);
   const fireDates = occurrenceDates.flatMap((date) =>

@@ -45,7 +45,10 @@ export function createReminderRecords(kind, targetId, { isEnabled, offsets }) {
   });
 }
 
-/** Adds or removes `offsetDays`. Removing the last offset switches the reminder off and keeps that offset. */
+/**
+ * Adds or removes `offsetDays`. Removing the last offset switches the reminder off and keeps that
+ * offset.
+ */
 export function toggleOffset({ offsets }, offsetDays) {
   if (!offsets.includes(offsetDays)) {
     return {

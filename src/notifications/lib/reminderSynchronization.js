@@ -32,7 +32,8 @@ export async function synchronizeReminders({ notifier, clock, sources, time }) {
   const obsoleteIds = scheduledIds.filter((id) => !plannedIds.has(id));
   const operations = [
     ...obsoleteIds.map((id) => () => notifier.cancel(id)),
-    // Android lists requests whose alarms a force-stop has cleared, so listed ones are scheduled again.
+    // Android lists requests whose alarms a force-stop has cleared, so listed ones are scheduled
+    // again.
     ...plan.map(
       ({ id, instant, title, body, channelId, target }) =>
         () =>

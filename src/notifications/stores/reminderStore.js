@@ -24,7 +24,10 @@ export const useReminderStore = createPersistedStore({
   }),
 });
 
-/** Replaces the records of a target, stored until now under `previousTargetId`. A default setting needs none. */
+/**
+ * Replaces the records of a target, stored until now under `previousTargetId`. A default setting
+ * needs none.
+ */
 export function saveReminderSetting({
   kind,
   targetId,

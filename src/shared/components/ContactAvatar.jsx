@@ -17,7 +17,10 @@ function getTone(name) {
   return TONES[checksum % TONES.length];
 }
 
-/** The photo of `person` (`{ displayName, photoContactId }`), or initials without one or when it fails. */
+/**
+ * The photo of `person` (`{ displayName, photoContactId }`), or initials without one or when it
+ * fails.
+ */
 export function ContactAvatar({ person, size = "row" }) {
   const photoUri = useContactPhoto(person.photoContactId);
   const [failedUri, setFailedUri] = useState(null);

@@ -1,7 +1,9 @@
 import { EmptyState } from "./EmptyState";
 import { ListSkeleton } from "./ListSkeleton";
 
-/** The full-screen state of an address book that is not ready. `subject` completes « pour voir … ». */
+/**
+ * The full-screen state of an address book that is not ready. `subject` completes « pour voir … ».
+ */
 export function ContactsAccessState({ access, subject = "les anniversaires de vos proches" }) {
   const { status, permission, retry } = access;
   const explanation = `Autorisez l’accès aux contacts pour voir ${subject}. Almacoq ne les envoie nulle part.`;

@@ -3,7 +3,10 @@ import { parseIsoDate } from "../lib/civilDate";
 import { formatDate, formatShortWeekday, SHORT_MONTH_NAMES } from "../lib/frenchDates";
 import { Typography } from "./Typography";
 
-/** The day number at the start of a dated row, under its weekday or, with `hasMonth`, above its month. */
+/**
+ * The day number at the start of a dated row, under its weekday or, with `hasMonth`, above its
+ * month.
+ */
 export function DateColumn({ date, color = "text", hasMonth = false }) {
   const { day, month } = parseIsoDate(date);
   const captionProps = {

@@ -2,7 +2,10 @@ import { View } from "react-native";
 import { Icon } from "./Icon";
 import { Typography } from "./Typography";
 
-/** The top of a detail screen: a `picture` or an `icon` in `tone`, the title, and badges as children. */
+/**
+ * The top of a detail screen: a `picture` or an `icon` in `tone`, the title, and badges as
+ * children.
+ */
 export function DetailHero({ picture, icon, tone, title, subtitle, children }) {
   return (
     <View className="items-center gap-1 pb-5">

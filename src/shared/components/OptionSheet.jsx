@@ -1,7 +1,10 @@
 import { OptionRow } from "./OptionRow";
 import { Sheet } from "./Sheet";
 
-/** A single choice among `options`: `[{ id, label, description, leading }]`. Choosing closes the sheet. */
+/**
+ * A single choice among `options`: `[{ id, label, description, leading }]`. Choosing closes the
+ * sheet.
+ */
 export function OptionSheet({ options, selectedId, onSelect, onClose, children, ...sheetProps }) {
   function selectOption(id) {
     onSelect(id);

@@ -9,7 +9,10 @@ import { Typography } from "./Typography";
 
 const FADE_IN = FadeIn.duration(120);
 
-/** An overlay rather than a native modal, which on iOS would dismiss a system screen that its action opens. */
+/**
+ * An overlay rather than a native modal, which on iOS would dismiss a system screen that its action
+ * opens.
+ */
 export function RootDialog() {
   const dialog = useDialogStore((state) => state.dialog);
   useBackHandler(dialog !== null, hideDialog);

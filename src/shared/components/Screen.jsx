@@ -4,7 +4,10 @@ import { StorageBanner } from "./StorageBanner";
 
 const FILL_STYLE = { flex: 1 };
 
-/** The root of every screen: background, safe areas and keyboard. In a tab, the tab bar covers the bottom inset. */
+/**
+ * The root of every screen: background, safe areas and keyboard. In a tab, the tab bar covers the
+ * bottom inset.
+ */
 export function Screen({ background = "surface", isTab = false, children }) {
   const insets = useSafeAreaInsets();
   const padding = {

@@ -14,8 +14,11 @@ function getRowType(row) {
   return row.sectionTitle === undefined ? (row.type ?? "row") : "section";
 }
 
-/** A FlashList of `rows`, each with a `key`. A row with a `sectionTitle` is a header; `renderRow` draws the others.
- * FlashList misplaces `initialScrollIndex` among rows of varying height, so a list starts with its most useful row instead. */
+/**
+ * A FlashList of `rows`, each with a `key`. A row with a `sectionTitle` is a header; `renderRow`
+ * draws the others. FlashList misplaces `initialScrollIndex` among rows of varying height, so a
+ * list starts with its most useful row instead.
+ */
 export function SectionedList({ rows, renderRow, ...listProps }) {
   const renderItem = useCallback(
     ({ item: row }) =>

@@ -1,7 +1,10 @@
 import { TextInput } from "react-native";
 import { useThemeColors } from "../hooks/useTheme";
 
-/** An unframed TextInput in the theme's colours; `label` is its accessible name and default placeholder. */
+/**
+ * An unframed TextInput in the theme's colours; `label` is its accessible name and default
+ * placeholder.
+ */
 export function TextEntry({ label, className = "font-app-regular text-body", ...inputProps }) {
   const colors = useThemeColors();
   return (

@@ -1,6 +1,6 @@
+import { useReloadContacts } from "../queries/useContacts";
 import { showDialog } from "../stores/dialogStore";
 import { showToast } from "../stores/toastStore";
-import { useReloadContacts } from "../queries/useContacts";
 import { usePhoneActions } from "./usePhoneActions";
 import { useServices } from "./useServices";
 

@@ -11,7 +11,9 @@ const YEAR_LAST_PATTERN = /^(\d{1,2})[-/. ](\d{1,2})(?:[-/. ](\d{4}|\d{2}))?$/;
 const MONTH_NAME_PATTERN = /^(?:[a-z]+ )?(\d{1,2})(?:er)? ([a-z]{3,})(?: (\d{4}))?$/;
 const NORMALIZED_MONTH_NAMES = MONTH_NAMES.map(normalizeSearchText);
 
-/** Returns `{ day, month, year }`, or null for an impossible day. A placeholder year becomes null. */
+/**
+ * Returns `{ day, month, year }`, or null for an impossible day. A placeholder year becomes null.
+ */
 export function createBirthday(year, month, day) {
   if (!isValidMonthDay({ month, day })) return null;
   const isRealYear = year >= MIN_BIRTH_YEAR && day <= getDaysInMonth(year, month);

@@ -14,7 +14,9 @@ export function matchesCalendar(reference, calendar) {
   );
 }
 
-/** Returns the stored default calendar, else the system's, else the first writable one, else null. */
+/**
+ * Returns the stored default calendar, else the system's, else the first writable one, else null.
+ */
 export function chooseDefaultCalendar(writableCalendars, reference) {
   const matches = reference
     ? writableCalendars.filter((calendar) => matchesCalendar(reference, calendar))

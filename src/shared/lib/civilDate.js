@@ -41,7 +41,10 @@ export function isValidMonthDay({ month, day }) {
   return Number.isInteger(day) && day >= 1 && day <= getDaysInMonth(2000, month);
 }
 
-/** Returns the date on which `month` and `day` are observed in `year`; 29 February maps to 28 February in common years. */
+/**
+ * Returns the date on which `month` and `day` are observed in `year`; 29 February maps to 28
+ * February in common years.
+ */
 export function getObservedDate({ month, day }, year) {
   return formatIsoDate(year, month, Math.min(day, getDaysInMonth(year, month)));
 }

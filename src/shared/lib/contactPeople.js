@@ -4,7 +4,10 @@ import { getNameKey } from "./personNames";
 /** Birthdays, name days and search all need this key, so each contact's is computed once. */
 export const getContactNameKey = memoizeByReference((contact) => getNameKey(contact.displayName));
 
-/** Merges duplicate address book entries into the person that ContactAvatar and useContactActions take. */
+/**
+ * Merges duplicate address book entries into the person that ContactAvatar and useContactActions
+ * take.
+ */
 export function mergeContacts(contacts) {
   const photoContact = contacts.find((contact) => contact.hasPhoto);
   const mainContact = photoContact ?? contacts[0];

@@ -11,7 +11,10 @@ const searchByOwnName = createSearchIndex(
   ({ name, prefecture }) => `${name} ${prefecture}`,
 );
 
-/** Returns the department code that `query` spells ("1", "2a", the postcode "44000"), or null for text. */
+/**
+ * Returns the department code that `query` spells ("1", "2a", the postcode "44000"), or null for
+ * text.
+ */
 export function parseDepartmentCode(query) {
   const text = query.replace(/\s/g, "").toUpperCase();
   if (!/^(\d+|2[AB])$/.test(text)) return null;

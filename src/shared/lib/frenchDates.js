@@ -66,7 +66,9 @@ export function formatDate(date, { withWeekday = false, withYear = false } = {})
   return `${weekday}${formatMonthDay(parts)}${withYear ? ` ${parts.year}` : ""}`;
 }
 
-/** "jeudi 6 mai 2027", or "du jeudi 22 avril au jeudi 29 avril 2027" for a range of several days. */
+/**
+ * "jeudi 6 mai 2027", or "du jeudi 22 avril au jeudi 29 avril 2027" for a range of several days.
+ */
 export function formatDateRange({ startDate, endDate }) {
   const lastDate = addDays(endDate, -1);
   const lastText = formatDate(lastDate, { withWeekday: true, withYear: true });

@@ -1,6 +1,8 @@
 const LETTER_PATTERN = /[A-Za-z\u00c0-\u1fff\u3040-\ud7af]/;
 
-/** Returns the first letters of the first and last words of `name`, skipping emoji and punctuation. */
+/**
+ * Returns the first letters of the first and last words of `name`, skipping emoji and punctuation.
+ */
 export function getInitials(name) {
   const letters = name
     .split(/\s+/)

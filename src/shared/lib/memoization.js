@@ -7,7 +7,9 @@ export function memoizeByReference(compute) {
   };
 }
 
-/** Wraps `compute` so that a call with the same arguments as the previous one returns its result. */
+/**
+ * Wraps `compute` so that a call with the same arguments as the previous one returns its result.
+ */
 export function memoizeLastCall(compute) {
   let lastCall = null;
   return (...parameters) => {

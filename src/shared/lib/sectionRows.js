@@ -1,7 +1,9 @@
 import { getMonthKey, getYear } from "./civilDate";
 import { formatMonthTitle } from "./frenchDates";
 
-/** Returns `rows` with a header row wherever `getSectionKey(row)` differs from the previous row's. */
+/**
+ * Returns `rows` with a header row wherever `getSectionKey(row)` differs from the previous row's.
+ */
 export function insertSectionRows(rows, getSectionKey, formatTitle = String) {
   const sectionedRows = [];
   let currentKey = null;
@@ -15,7 +17,10 @@ export function insertSectionRows(rows, getSectionKey, formatTitle = String) {
   return sectionedRows;
 }
 
-/** Returns `rows`, in order of `startDate`, under month headers that name any year other than `implicitYear`. */
+/**
+ * Returns `rows`, in order of `startDate`, under month headers that name any year other than
+ * `implicitYear`.
+ */
 export function insertMonthRows(rows, implicitYear) {
   return insertSectionRows(
     rows,

@@ -4,7 +4,10 @@ export function serializeDocument(data) {
   return JSON.stringify({ version: FORMAT_VERSION, data });
 }
 
-/** Returns the data in `text`; throws unless it is JSON of the current version that matches the yup `schema`. */
+/**
+ * Returns the data in `text`; throws unless it is JSON of the current version that matches the yup
+ * `schema`.
+ */
 export function parseDocument(text, schema) {
   const { version, data } = JSON.parse(text);
   if (version !== FORMAT_VERSION) {

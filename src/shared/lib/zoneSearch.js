@@ -5,7 +5,10 @@ import { findZoneByDepartment, ZONES } from "./zones";
 
 const MAX_REASONS = 3;
 
-/** Returns `[{ zone, reason }]` for the zones that `query` designates by department, academy or name. */
+/**
+ * Returns `[{ zone, reason }]` for the zones that `query` designates by department, academy or
+ * name.
+ */
 export function searchZones(query) {
   const code = parseDepartmentCode(query);
   const departments = searchDepartments(query);

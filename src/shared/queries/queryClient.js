@@ -2,7 +2,10 @@ import { QueryClient } from "@tanstack/react-query";
 
 const CACHE_DURATION_MS = 30 * 60 * 1000;
 
-/** Every query reads the device: it runs offline, and stays fresh until a write or the foreground invalidates it. */
+/**
+ * Every query reads the device: it runs offline, and stays fresh until a write or the foreground
+ * invalidates it.
+ */
 export function createQueryClient() {
   return new QueryClient({
     defaultOptions: {

@@ -7,7 +7,9 @@ import { useProtectedQuery } from "./useProtectedQuery";
 
 const NO_CALENDARS = [];
 
-/** Returns the device calendars, with the `status`, `permission` and `retry` of useProtectedQuery. */
+/**
+ * Returns the device calendars, with the `status`, `permission` and `retry` of useProtectedQuery.
+ */
 export function useCalendars() {
   const { calendarStore } = useServices();
   const defaultReference = usePreferencesStore((state) => state.defaultCalendar);

@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { Badge } from "../../../shared/components/Badge";
-import { ContactAvatar } from "../../../shared/components/ContactAvatar";
 import { BadgedRow } from "../../../shared/components/BadgedRow";
+import { ContactAvatar } from "../../../shared/components/ContactAvatar";
 import { useToday } from "../../../shared/hooks/useToday";
 import { countDaysBetween } from "../../../shared/lib/civilDate";
 import { formatRelativeDays, formatShortDate } from "../../../shared/lib/frenchDates";

@@ -1,11 +1,14 @@
+import { useMemo } from "react";
 import { useReminderStore } from "../../../notifications/stores/reminderStore";
 import { ScreenHeader } from "../../../shared/components/ScreenHeader";
 import { formatCount, joinDetails } from "../../../shared/lib/frenchText";
 import { usePermission } from "../../../shared/queries/usePermission";
-import { useMemo } from "react";
 import { resolveBirthdaySetting } from "../lib/birthdayReminders";
 
-/** Counts `people` and their reminders. It subscribes on its own, so a bell does not render the list again. */
+/**
+ * Counts `people` and their reminders. It subscribes on its own, so a bell does not render the list
+ * again.
+ */
 export function BirthdaysHeader({ people, children }) {
   const reminderState = useReminderStore();
   const { isGranted } = usePermission("notifier");

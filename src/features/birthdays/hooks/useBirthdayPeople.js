@@ -16,7 +16,10 @@ const splitByVisibility = memoizeLastCall((allPeople, hiddenReferences) => {
   };
 });
 
-/** Returns the visible `people`, the `hiddenPeople`, both as `allPeople`, and the `access` state of the address book. */
+/**
+ * Returns the visible `people`, the `hiddenPeople`, both as `allPeople`, and the `access` state of
+ * the address book.
+ */
 export function useBirthdayPeople() {
   const { contacts, ...access } = useContacts();
   const hiddenReferences = useHiddenPeopleStore((state) => state.references);

@@ -1,7 +1,10 @@
 import { MIN_BIRTH_YEAR } from "../../../shared/lib/birthdayParser";
 import { getNextObservedDate, getYear } from "../../../shared/lib/civilDate";
 
-/** Returns `year` if it can be a birth year in `currentYear`, and null for a placeholder or a future one. */
+/**
+ * Returns `year` if it can be a birth year in `currentYear`, and null for a placeholder or a future
+ * one.
+ */
 export function getKnownBirthYear(year, currentYear) {
   return year >= MIN_BIRTH_YEAR && year <= currentYear ? year : null;
 }

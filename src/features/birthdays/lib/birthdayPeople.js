@@ -1,8 +1,9 @@
-// A person is one or more merged contacts (see mergeContacts), with `key`, `identity` and `birthday`.
+// A person is one or more merged contacts (see mergeContacts), with `key`, `identity` and
+// `birthday`.
 import { getYear, isLeapYear, padTwoDigits } from "../../../shared/lib/civilDate";
 import { compareStrings, groupBy } from "../../../shared/lib/collections";
-import { memoizeByReference } from "../../../shared/lib/memoization";
 import { getContactNameKey, mergeContacts } from "../../../shared/lib/contactPeople";
+import { memoizeByReference } from "../../../shared/lib/memoization";
 import { getKnownBirthYear } from "./birthdayOccurrences";
 
 export function getMonthDayKey({ month, day }) {
@@ -41,7 +42,10 @@ export function listBirthdayPeople(contacts, currentYear) {
   );
 }
 
-/** Returns the contacts that need a date: people with no readable birthday, here or on a duplicate entry. */
+/**
+ * Returns the contacts that need a date: people with no readable birthday, here or on a duplicate
+ * entry.
+ */
 export function listContactsWithoutBirthday(contacts) {
   const datedNameKeys = new Set(
     contacts.filter((contact) => contact.birthday !== null).map(getContactNameKey),

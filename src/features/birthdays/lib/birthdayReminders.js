@@ -1,9 +1,9 @@
 import { indexReminderSettings } from "../../../notifications/lib/reminderSettings";
 import { addDays } from "../../../shared/lib/civilDate";
-import { memoizeByReference } from "../../../shared/lib/memoization";
 import { getDayRange } from "../../../shared/lib/dateRanges";
 import { formatDate, formatRelativeDays } from "../../../shared/lib/frenchDates";
 import { capitalizeText, formatCount, formatList } from "../../../shared/lib/frenchText";
+import { memoizeByReference } from "../../../shared/lib/memoization";
 import { listBirthdayItems } from "./birthdayItems";
 import { formatAge } from "./birthdayTexts";
 import { createReferenceFinder, getPersonReference } from "./personReferences";
@@ -14,7 +14,10 @@ const getReferenceFinder = memoizeByReference((settings) =>
   createReferenceFinder([...settings.keys()]),
 );
 
-/** Returns the `setting` of `person` in the reminder store's state, and the `targetId` it is stored under, if any. */
+/**
+ * Returns the `setting` of `person` in the reminder store's state, and the `targetId` it is stored
+ * under, if any.
+ */
 export function resolveBirthdaySetting(person, { reminders, birthdayDefault }) {
   const settings = indexReminderSettings(reminders).birthday;
   const targetId = getReferenceFinder(settings)(person);

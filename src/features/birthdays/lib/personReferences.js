@@ -33,7 +33,9 @@ function isEditedContact(entry, person) {
   );
 }
 
-/** Returns `findReference(person)`: the one of `references` that designates that person, or null. */
+/**
+ * Returns `findReference(person)`: the one of `references` that designates that person, or null.
+ */
 export function createReferenceFinder(references) {
   if (references.length === 0) return () => null;
   const entries = references.map(parseReference);

@@ -49,7 +49,10 @@ function CountdownCard({ overline, title, note, dayCount, icon, isFilled = false
   );
 }
 
-/** The days left until `publicHoliday` (a CalendarItem, if any is visible) and until the next break of `zone`. */
+/**
+ * The days left until `publicHoliday` (a CalendarItem, if any is visible) and until the next break
+ * of `zone`.
+ */
 export function CountdownCards({ today, zone, publicHoliday }) {
   const navigation = useNavigation();
   const period = findNextPeriod(zone, today);

@@ -38,7 +38,10 @@ function DayTitle({ date }) {
   );
 }
 
-/** The items of `date`, under its children. Both scroll as one, so a small screen still reaches every row. */
+/**
+ * The items of `date`, under its children. Both scroll as one, so a small screen still reaches
+ * every row.
+ */
 export function DayList({ date, children }) {
   const { items, calendarAccess, contactsAccess } = useMonthItems(getMonthKey(date));
   const lacksSchoolData = usePreferencesStore(

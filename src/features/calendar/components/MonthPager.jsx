@@ -8,12 +8,16 @@ import { GRID_HEIGHT } from "./monthGridStyles";
 import { MonthPage } from "./MonthPage";
 
 const SETTLE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
-// A swipe turns the page when its position, projected this far ahead, passes a quarter of the width.
+// A swipe turns the page when its position, projected this far ahead, passes a quarter of the
+// width.
 const PROJECTION_SECONDS = 0.2;
 const PAGE_TURN_RATIO = 0.25;
 const PAGER_STYLE = { height: GRID_HEIGHT, overflow: "hidden" };
 
-/** The month of `selectedDate` between its two neighbours. Each page has a fixed place, so nothing is recentred. */
+/**
+ * The month of `selectedDate` between its two neighbours. Each page has a fixed place, so nothing
+ * is recentred.
+ */
 export function MonthPager({ selectedDate, onSelectDate, onSelectMonth }) {
   const { width } = useWindowDimensions();
   const monthIndex = getMonthIndex(selectedDate);

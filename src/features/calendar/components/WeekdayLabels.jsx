@@ -7,7 +7,10 @@ const MONTH_ACTIONS = [
   { name: "increment", label: "Mois suivant" },
 ];
 
-/** The grid's column titles. For screen readers, which cannot swipe the grid, they are the control that turns the page. */
+/**
+ * The grid's column titles. For screen readers, which cannot swipe the grid, they are the control
+ * that turns the page.
+ */
 export function WeekdayLabels({ monthKey, onStep }) {
   return (
     <View

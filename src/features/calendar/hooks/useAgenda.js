@@ -18,7 +18,9 @@ const INITIAL_PAGES = { pastPageCount: 0, futurePageCount: 2 };
 // A rare kind would leave a page nearly empty, so a filter loads about a year at a time.
 const FILTERED_PAGE_COUNT = 8;
 
-/** Returns the Agenda's rows for `query` and `kind` ("all" or an item kind), and how to load more. */
+/**
+ * Returns the Agenda's rows for `query` and `kind` ("all" or an item kind), and how to load more.
+ */
 export function useAgenda(query, kind) {
   const today = useToday();
   const isSearching = query !== "";
@@ -71,7 +73,8 @@ export function useAgenda(query, kind) {
         : setPages({ ...pages, pastPageCount: pages.pastPageCount + 1 }),
     canLoadLater: !isSearching && range.endDate < COVERED_RANGE.endDate,
     loadLater: () => setPages({ ...pages, futurePageCount: futurePageCount + pageStep }),
-    // Loading on scroll stops at an empty step; otherwise a short list would load every year to 2100.
+    // Loading on scroll stops at an empty step; otherwise a short list would load every year to
+    // 2100.
     isLastStepEmpty: lastRowDate < addDays(range.endDate, -pageStep * PAGE_DAYS),
   };
 }

@@ -5,7 +5,10 @@ import { listSchoolHolidayItems } from "../../schoolHolidays/lib/schoolHolidayIt
 import { getGridRange } from "../lib/monthGrid";
 import { useCalendarItems } from "./useCalendarItems";
 
-/** Returns the items of `monthKey` whose kind is on in the legend. School holidays extend over the whole grid. */
+/**
+ * Returns the items of `monthKey` whose kind is on in the legend. School holidays extend over the
+ * whole grid.
+ */
 export function useMonthItems(monthKey) {
   const { items: monthItems, ...accesses } = useCalendarItems(getMonthRange(monthKey));
   const zone = usePreferencesStore((state) => state.zone);

@@ -34,7 +34,10 @@ export function getItemSearchText({ kind, title, subtitle }) {
   return kind === "saint" || kind === "event" ? `${title} ${subtitle}` : title;
 }
 
-/** Lists each of the chronological `items` once, on its first day or on `firstDate` if it began earlier. */
+/**
+ * Lists each of the chronological `items` once, on its first day or on `firstDate` if it began
+ * earlier.
+ */
 export function buildAgendaRows(items, firstDate, today) {
   let previousDate = null;
   const itemRows = items.map((item) => {

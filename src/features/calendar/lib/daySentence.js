@@ -19,7 +19,10 @@ function describeBirthdays(birthdays) {
     : `${names} a ${formatAge(age).replace(" ", "\u00a0")}`;
 }
 
-/** Returns the mascot's `pose` and sentence (`before`, `emphasis`, `after`) for `today` and its `items`. */
+/**
+ * Returns the mascot's `pose` and sentence (`before`, `emphasis`, `after`) for `today` and its
+ * `items`.
+ */
 export function composeDaySentence(today, items) {
   const listKind = (kind) => items.filter((item) => item.kind === kind);
   const birthdays = listKind("birthday");

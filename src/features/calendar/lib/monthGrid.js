@@ -65,7 +65,10 @@ function describeDay(date, items) {
   return parts.join(", ");
 }
 
-/** Returns the runs of school holidays in the week that starts at `firstIndex`. An open end continues in another week. */
+/**
+ * Returns the runs of school holidays in the week that starts at `firstIndex`. An open end
+ * continues in another week.
+ */
 function listBands(schoolItemsByDay, dates, firstIndex) {
   const bands = [];
   for (let column = 0; column < 7; column += 1) {

@@ -19,7 +19,10 @@ import { MonthPickerSheet } from "../components/MonthPickerSheet";
 import { WeekdayLabels } from "../components/WeekdayLabels";
 import { getMonthIndex, getMonthKeyAt } from "../lib/monthGrid";
 
-/** The selected day is the route's `date`, which a notification can set; without one it follows today. */
+/**
+ * The selected day is the route's `date`, which a notification can set; without one it follows
+ * today.
+ */
 export function MonthScreen({ navigation, route }) {
   const today = useToday();
   const selectedDate = route.params?.date ?? today;

@@ -23,7 +23,10 @@ export function getFlagEmoji(iso2) {
   );
 }
 
-/** Returns the territories that `query` names, or that have its code: "+32", "0032", "32", or a whole number. */
+/**
+ * Returns the territories that `query` names, or that have its code: "+32", "0032", "32", or a
+ * whole number.
+ */
 export function searchDialCodes(query) {
   const compactQuery = query.replace(/[\s().-]/g, "");
   if (!/^(\+\d*|\d+)$/.test(compactQuery)) return searchByName(query);

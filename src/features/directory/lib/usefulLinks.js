@@ -8,7 +8,9 @@ const COST_LABELS = {
 };
 const MAIN_EMERGENCY_NUMBERS = ["15", "17", "18", "112"];
 
-/** "01 45 42 59 59", "0 800 23 13 13" for a special number, "116 000"; shorter numbers stay whole. */
+/**
+ * "01 45 42 59 59", "0 800 23 13 13" for a special number, "116 000"; shorter numbers stay whole.
+ */
 export function formatPhoneNumber(phone) {
   if (phone.length === 6) return `${phone.slice(0, 3)} ${phone.slice(3)}`;
   if (phone.length !== 10) return phone;

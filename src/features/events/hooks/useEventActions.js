@@ -3,7 +3,10 @@ import { showDialog } from "../../../shared/stores/dialogStore";
 import { getEventTitle } from "../lib/eventItems";
 import { useEventMutation } from "../queries/useEventMutation";
 
-/** Editing and deleting `event`. A series opens in the system calendar, because the module can rewrite all of it. */
+/**
+ * Editing and deleting `event`. A series opens in the system calendar, because the module can
+ * rewrite all of it.
+ */
 export function useEventActions(event, onDeleted) {
   const navigation = useNavigation();
   const mutation = useEventMutation();

@@ -1,6 +1,9 @@
 import { matchesCalendar, toCalendarReference } from "../../../shared/lib/calendarReferences";
 
-/** Two calendars of one account can share a title, so a title identifies one only when its id is gone. */
+/**
+ * Two calendars of one account can share a title, so a title identifies one only when its id is
+ * gone.
+ */
 function findChoice(calendar, calendars, choices) {
   const matchingChoices = choices.filter((choice) => matchesCalendar(choice, calendar));
   const isStale = (choice) =>
@@ -12,7 +15,9 @@ function findChoice(calendar, calendars, choices) {
   );
 }
 
-/** The system's birthday calendar repeats our own birthdays, so it is off until the user chooses. */
+/**
+ * The system's birthday calendar repeats our own birthdays, so it is off until the user chooses.
+ */
 export function isCalendarVisible(calendar, calendars, choices) {
   return findChoice(calendar, calendars, choices)?.isVisible ?? !calendar.isBirthdayCalendar;
 }

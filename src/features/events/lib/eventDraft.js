@@ -47,14 +47,20 @@ export function createDraftFromEvent({
   };
 }
 
-/** Returns `instant` with its date (`mode` "date") or its time (`mode` "time") taken from `pickedValue`. */
+/**
+ * Returns `instant` with its date (`mode` "date") or its time (`mode` "time") taken from
+ * `pickedValue`.
+ */
 export function applyPickedValue(instant, mode, pickedValue) {
   return mode === "date"
     ? toLocalInstant(getLocalDate(pickedValue), formatTime(instant))
     : toLocalInstant(getLocalDate(instant), formatTime(pickedValue));
 }
 
-/** Moves the start and keeps the duration: in days when all-day, so a clock change cannot shift the end. */
+/**
+ * Moves the start and keeps the duration: in days when all-day, so a clock change cannot shift the
+ * end.
+ */
 export function moveDraftStart(draft, start) {
   const dayShift = countDaysBetween(getLocalDate(draft.start), getLocalDate(start));
   const end = draft.allDay
@@ -93,7 +99,10 @@ export function toEventFields(draft) {
   };
 }
 
-/** Returns the fields that differ from `initialDraft`, in the form that CalendarStore.updateEvent takes. */
+/**
+ * Returns the fields that differ from `initialDraft`, in the form that CalendarStore.updateEvent
+ * takes.
+ */
 export function getDraftChanges(initialDraft, draft) {
   const changedFields = TEXT_FIELDS.filter(
     (field) => draft[field].trim() !== initialDraft[field].trim(),

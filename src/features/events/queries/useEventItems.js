@@ -3,8 +3,8 @@ import { useMemo } from "react";
 import { useServices } from "../../../shared/hooks/useServices";
 import { getMonthRange, listMonthKeys } from "../../../shared/lib/dateRanges";
 import { queryKeys } from "../../../shared/queries/queryKeys";
-import { useCalendars } from "../../../shared/queries/useCalendars";
 import { restartQueries } from "../../../shared/queries/restartQueries";
+import { useCalendars } from "../../../shared/queries/useCalendars";
 import { getQueryStatus } from "../../../shared/queries/useProtectedQuery";
 import { usePreferencesStore } from "../../../shared/stores/preferencesStore";
 import { isCalendarVisible } from "../lib/calendarVisibility";
@@ -17,7 +17,11 @@ function combineResults(results) {
   };
 }
 
-/** Returns the CalendarItems of the visible calendars in `range`, and the `access` state of the calendar. Months are cached one by one, unless `isSingleQuery`: a search spans years and is indexed once. */
+/**
+ * Returns the CalendarItems of the visible calendars in `range`, and the `access` state of the
+ * calendar. Months are cached one by one, unless `isSingleQuery`: a search spans years and is
+ * indexed once.
+ */
 export function useEventItems(range, { isSingleQuery = false } = {}) {
   const { calendarStore } = useServices();
   const queryClient = useQueryClient();

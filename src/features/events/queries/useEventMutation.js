@@ -3,7 +3,10 @@ import { useRef } from "react";
 import { useServices } from "../../../shared/hooks/useServices";
 import { queryKeys } from "../../../shared/queries/queryKeys";
 
-/** Returns `run(write, onSuccess)`, which calls `write(calendarStore)` unless one is under way, then reloads the events. */
+/**
+ * Returns `run(write, onSuccess)`, which calls `write(calendarStore)` unless one is under way, then
+ * reloads the events.
+ */
 export function useEventMutation() {
   const { calendarStore } = useServices();
   const queryClient = useQueryClient();

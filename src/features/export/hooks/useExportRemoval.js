@@ -14,7 +14,10 @@ function describeScopes(exportedScopes) {
     : "Tous les ajouts d’Almacoq";
 }
 
-/** Returns `confirm(exportedScopes)`, which asks and then removes, and the state that RemovalSheet shows. */
+/**
+ * Returns `confirm(exportedScopes)`, which asks and then removes, and the state that RemovalSheet
+ * shows.
+ */
 export function useExportRemoval() {
   const run = useExportRun(removeExports);
   const sheet = useDisclosure();

@@ -59,7 +59,10 @@ async function processEntries({ entries, processEntry, summary, signal, onProgre
   }
 }
 
-/** Adds each of `items` (CalendarItems, at least one) to `calendarId`, unless its event still exists. */
+/**
+ * Adds each of `items` (CalendarItems, at least one) to `calendarId`, unless its event still
+ * exists.
+ */
 export async function exportItems({
   calendarStore,
   storage,
@@ -118,7 +121,10 @@ function isRemovable(event, record) {
   );
 }
 
-/** Deletes the events of `exportedScopes` (from listExportedScopes) whose record and marker both match. */
+/**
+ * Deletes the events of `exportedScopes` (from listExportedScopes) whose record and marker both
+ * match.
+ */
 export async function removeExports({
   calendarStore,
   storage,

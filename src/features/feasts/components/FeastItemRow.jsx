@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { Badge } from "../../../shared/components/Badge";
-import { IconTile } from "../../../shared/components/IconTile";
 import { BadgedRow } from "../../../shared/components/BadgedRow";
+import { IconTile } from "../../../shared/components/IconTile";
 import { getFeastAppearance } from "./feastAppearance";
 
 export function FeastItemRow({ item, subtitle = item.subtitle }) {

@@ -2,7 +2,10 @@ import { showDialog } from "../../../shared/stores/dialogStore";
 import { isFeastHidden, isHiddenByTradition } from "../lib/feastCatalog";
 import { setFeastHidden, setTraditionHidden, useFeastFilter } from "./useFeastFilter";
 
-/** Returns whether `feast` is shown, and a setter that asks first when its whole tradition is hidden. */
+/**
+ * Returns whether `feast` is shown, and a setter that asks first when its whole tradition is
+ * hidden.
+ */
 export function useFeastVisibility(feast) {
   const filter = useFeastFilter();
 

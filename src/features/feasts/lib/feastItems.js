@@ -49,7 +49,10 @@ export function listZoneFeastItems(range, zone) {
     .map((occurrence) => toFeastItem(occurrence, zone));
 }
 
-/** Returns the CalendarItems in `range` that `filter` (`{ zone, hiddenFeastIds, hiddenTraditions }`) leaves visible. */
+/**
+ * Returns the CalendarItems in `range` that `filter` (`{ zone, hiddenFeastIds, hiddenTraditions }`)
+ * leaves visible.
+ */
 export function listFeastItems(range, filter) {
   return listZoneFeastItems(range, filter.zone).filter(
     (item) => !isFeastHidden(item.feast, filter),

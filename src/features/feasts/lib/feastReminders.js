@@ -30,7 +30,10 @@ function createMessage(feast, date, offsetDays, zone) {
   };
 }
 
-/** Returns the reminder source of the visible feasts. `settings` is a Map from feast id to its setting. */
+/**
+ * Returns the reminder source of the visible feasts. `settings` is a Map from feast id to its
+ * setting.
+ */
 export function createFeastReminderSource(settings, filter) {
   const reminders = [...settings]
     .map(([feastId, setting]) => ({ feast: findFeast(feastId), ...setting }))

@@ -1,5 +1,6 @@
 import BookOpen from "lucide-react-native/icons/book-open";
 import { useCallback } from "react";
+import { Badge } from "../../../shared/components/Badge";
 import { Banner } from "../../../shared/components/Banner";
 import { Button } from "../../../shared/components/Button";
 import { Card } from "../../../shared/components/Card";
@@ -8,7 +9,6 @@ import { Screen } from "../../../shared/components/Screen";
 import { ScreenBody } from "../../../shared/components/ScreenBody";
 import { ScreenHeader } from "../../../shared/components/ScreenHeader";
 import { SectionTitle } from "../../../shared/components/SectionTitle";
-import { Badge } from "../../../shared/components/Badge";
 import { ToggleRow } from "../../../shared/components/ToggleRow";
 import { Typography } from "../../../shared/components/Typography";
 import { ValueRow } from "../../../shared/components/ValueRow";

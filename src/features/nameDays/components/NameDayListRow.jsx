@@ -7,7 +7,10 @@ import { Row } from "../../../shared/components/Row";
 import { useToday } from "../../../shared/hooks/useToday";
 import { formatList } from "../../../shared/lib/frenchText";
 
-/** One day of the table. With `showsPeopleFirst`, its title is the celebrated contacts rather than the names. */
+/**
+ * One day of the table. With `showsPeopleFirst`, its title is the celebrated contacts rather than
+ * the names.
+ */
 export function NameDayListRow({ entry, showsPeopleFirst }) {
   const navigation = useNavigation();
   const today = useToday();

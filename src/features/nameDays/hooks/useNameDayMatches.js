@@ -13,7 +13,9 @@ const getMatches = memoizeLastCall((contacts, hiddenContactIds, customNameDays) 
   );
 });
 
-/** Returns the contacts' name days, the custom names, and the `access` state of the address book. */
+/**
+ * Returns the contacts' name days, the custom names, and the `access` state of the address book.
+ */
 export function useNameDayMatches() {
   const { contacts, ...access } = useContacts();
   const customNameDays = useCustomNameDays();

@@ -20,14 +20,19 @@ function groupPeopleByFirstName(contacts) {
   return groupBy(people, (person) => person.firstName);
 }
 
-/** Returns `[{ month, day, people }]`: one entry for each first name and day on which it is celebrated. */
+/**
+ * Returns `[{ month, day, people }]`: one entry for each first name and day on which it is
+ * celebrated.
+ */
 export function matchContacts(contacts, customNameDays) {
   return [...groupPeopleByFirstName(contacts)].flatMap(([firstName, people]) =>
     findNameDays(firstName, customNameDays).map((monthDay) => ({ ...monthDay, people })),
   );
 }
 
-/** Returns a Map from each date in `range` to those of `entries` (`{ month, day }`) observed on it. */
+/**
+ * Returns a Map from each date in `range` to those of `entries` (`{ month, day }`) observed on it.
+ */
 function groupByObservedDate(entries, range) {
   const occurrences = listYears(range).flatMap((year) =>
     entries
@@ -46,7 +51,10 @@ function listSortedPeople(matches = []) {
     .sort((left, right) => compareStrings(left.displayName, right.displayName));
 }
 
-/** Returns `[{ key, startDate, names, customEntries, people }]` for the days in `range` that have a name. */
+/**
+ * Returns `[{ key, startDate, names, customEntries, people }]` for the days in `range` that have a
+ * name.
+ */
 export function listNameDayEntries(range, matches, customNameDays) {
   const matchesByDate = groupByObservedDate(matches, range);
   return [...groupByObservedDate([...customNameDays, ...PRIMARY_FIRST_NAME_DAYS], range)].map(
@@ -99,7 +107,10 @@ export function listNameDayItems(range, matches) {
   });
 }
 
-/** Returns one export item per first name and day. A calendar can be shared, so no contact's full name is in it. */
+/**
+ * Returns one export item per first name and day. A calendar can be shared, so no contact's full
+ * name is in it.
+ */
 export function listPersonalExportItems(range, matches, customNameDays) {
   const namedMatches = matches.map((match) => ({ ...match, firstName: match.people[0].firstName }));
   return [...groupByObservedDate([...customNameDays, ...namedMatches], range)].flatMap(

@@ -14,7 +14,10 @@ const indexByName = memoizeByReference((entries) =>
   ),
 );
 
-/** Returns the entries of exactly this normalized name. Custom entries replace the table's primary date. */
+/**
+ * Returns the entries of exactly this normalized name. Custom entries replace the table's primary
+ * date.
+ */
 export function listEntriesOfName(normalizedName, customNameDays) {
   return (
     indexByName(customNameDays).get(normalizedName) ??
