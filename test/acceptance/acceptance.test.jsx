@@ -12,10 +12,6 @@ import {
   typeText,
 } from "../support/userActions";
 
-function listEventTitles(calendarStore) {
-  return [...calendarStore.events.values()].map((event) => event.title);
-}
-
 async function addDentistEvent() {
   await openTab("Mois");
   await press("mardi 11 mai", "Nouvel événement");
@@ -60,10 +56,10 @@ test("3: the device calendar reflects an edit, then a deletion", async () => {
   await press("Dentist", "Modifier");
   await typeText("Titre", "Dentist 2");
   await press("Enregistrer");
-  expect(listEventTitles(calendarStore)).toEqual(["Dentist 2"]);
+  expect(calendarStore.listTitles()).toEqual(["Dentist 2"]);
 
   await press("Supprimer l’événement", "Supprimer");
-  expect(listEventTitles(calendarStore)).toEqual([]);
+  expect(calendarStore.listTitles()).toEqual([]);
 });
 
 test("4: a second export of zone C 2025-2026 skips every item", async () => {
@@ -83,7 +79,7 @@ test("5: removing an export leaves only the user's own events", async () => {
   await press("Retirer du calendrier", "Retirer");
 
   expect(screen.getByText("6 retirés")).toBeOnTheScreen();
-  expect(listEventTitles(calendarStore)).toEqual(["Dentiste"]);
+  expect(calendarStore.listTitles()).toEqual(["Dentiste"]);
 });
 
 test("6: a year of feasts exports offline", async () => {

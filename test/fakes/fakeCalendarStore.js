@@ -75,5 +75,13 @@ export function createFakeCalendarStore({
     }),
   });
 
-  return { ...operations, canCreateLocalCalendar, permission, calendars, events, openedEventIds };
+  return {
+    ...operations,
+    canCreateLocalCalendar,
+    permission,
+    calendars,
+    events,
+    openedEventIds,
+    listTitles: () => [...events.values()].map(({ title }) => title),
+  };
 }

@@ -9,14 +9,10 @@ async function openExportSheet(listName, options) {
   return services;
 }
 
-function listEventTitles(calendarStore) {
-  return [...calendarStore.events.values()].map(({ title }) => title);
-}
-
 test("exports the chosen items only", async () => {
   const { calendarStore } = await openExportSheet("Vacances scolaires");
   await press("Périodes", "Tout décocher", "Vacances de Noël", "Fermer", "Ajouter 1 événement");
-  expect(listEventTitles(calendarStore)).toEqual(["Vacances de Noël (Zone B)"]);
+  expect(calendarStore.listTitles()).toEqual(["Vacances de Noël (Zone B)"]);
 });
 
 test("sets the chosen alert", async () => {
@@ -36,7 +32,7 @@ test("offers the contacts' name days first", async () => {
     contacts: [buildContact("Yves Dubois")],
   });
   await press("Ajouter 1 événement");
-  expect(listEventTitles(calendarStore)).toEqual(["Bonne fête Yves"]);
+  expect(calendarStore.listTitles()).toEqual(["Bonne fête Yves"]);
 });
 
 test("offers the whole name-day table as one event a day", async () => {

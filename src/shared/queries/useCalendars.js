@@ -23,5 +23,7 @@ export function useCalendars() {
     [calendars],
   );
   const defaultCalendar = chooseDefaultCalendar(writableCalendars, defaultReference);
-  return { ...access, calendars, writableCalendars, defaultCalendar };
+  const getTargetCalendar = (chosenId) =>
+    writableCalendars.find(({ id }) => id === chosenId) ?? defaultCalendar;
+  return { ...access, calendars, writableCalendars, defaultCalendar, getTargetCalendar };
 }

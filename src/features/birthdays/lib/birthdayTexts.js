@@ -1,8 +1,9 @@
 import { formatIsoDate } from "../../../shared/lib/civilDate";
 import { formatDate, formatMonthDay } from "../../../shared/lib/frenchDates";
+import { formatCount } from "../../../shared/lib/frenchText";
 
 export function formatAge(age) {
-  return age < 2 ? `${age} an` : `${age} ans`;
+  return formatCount(age, "an");
 }
 
 /** "ses 36 ans", "son premier anniversaire" or "son anniversaire", after a form of « fêter ». */

@@ -7,6 +7,7 @@ import { Icon } from "../../../shared/components/Icon";
 import { Typography } from "../../../shared/components/Typography";
 import { countDaysBetween } from "../../../shared/lib/civilDate";
 import { pluralizeWord } from "../../../shared/lib/frenchText";
+import { useOpenFeast } from "../../feasts/hooks/useOpenFeast";
 import { findNextPeriod } from "../../schoolHolidays/lib/schoolHolidayPeriods";
 import { PROVISIONAL_LABEL, UNAVAILABLE_LABEL } from "../../schoolHolidays/lib/schoolHolidayTexts";
 
@@ -55,6 +56,7 @@ function CountdownCard({ overline, title, note, dayCount, icon, isFilled = false
  */
 export function CountdownCards({ today, zone, publicHoliday }) {
   const navigation = useNavigation();
+  const openFeast = useOpenFeast();
   const period = findNextPeriod(zone, today);
 
   return (
@@ -66,12 +68,7 @@ export function CountdownCards({ today, zone, publicHoliday }) {
           overline="Prochain jour férié"
           title={publicHoliday.title}
           dayCount={countDaysBetween(today, publicHoliday.startDate)}
-          onPress={() =>
-            navigation.navigate("FeastDetail", {
-              feastId: publicHoliday.sourceId,
-              date: publicHoliday.startDate,
-            })
-          }
+          onPress={() => openFeast(publicHoliday)}
         />
       )}
       <CountdownCard

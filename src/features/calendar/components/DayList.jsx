@@ -13,7 +13,7 @@ import { getSaintTitle } from "../../saints/lib/saintDays";
 import { hasSchoolData } from "../../schoolHolidays/lib/schoolHolidayPeriods";
 import { UNAVAILABLE_LABEL } from "../../schoolHolidays/lib/schoolHolidayTexts";
 import { useMonthItems } from "../hooks/useMonthItems";
-import { compareDayItems } from "../lib/calendarItems";
+import { buildDayRows } from "../lib/calendarItems";
 import { AddEventRow } from "./AddEventRow";
 import { CalendarItemRow } from "./CalendarItemRow";
 import { SourceBanners } from "./SourceBanners";
@@ -48,11 +48,7 @@ export function DayList({ date, children }) {
     (state) => !state.hiddenItemKinds.includes("schoolHoliday") && !hasSchoolData(state.zone, date),
   );
   const rows = useMemo(
-    () =>
-      items
-        .filter((item) => containsDate(item, date))
-        .sort(compareDayItems)
-        .map((item) => ({ key: item.key, type: item.kind, item })),
+    () => buildDayRows(items.filter((item) => containsDate(item, date))),
     [items, date],
   );
   const renderRow = useCallback(

@@ -7,10 +7,15 @@ import { normalizeSearchText } from "../../../shared/lib/textNormalization";
 const KIND_RANKS = { birthday: 0, nameDay: 1, feast: 2, schoolHoliday: 3, saint: 4, event: 5 };
 
 /** Orders one day's items by kind; events come last, all-day ones first, then by time. */
-export function compareDayItems(left, right) {
+function compareDayItems(left, right) {
   return (
     KIND_RANKS[left.kind] - KIND_RANKS[right.kind] || (left.startTime ?? 0) - (right.startTime ?? 0)
   );
+}
+
+/** Returns the list rows of one day's `items`. */
+export function buildDayRows(items) {
+  return [...items].sort(compareDayItems).map((item) => ({ key: item.key, type: item.kind, item }));
 }
 
 /** Sorting each day on its own keeps the cost nearly linear. */

@@ -21,7 +21,7 @@ import { CalendarItemRow } from "../components/CalendarItemRow";
 import { SourceBanners } from "../components/SourceBanners";
 import { UpcomingSection } from "../components/UpcomingSection";
 import { useCalendarItems } from "../hooks/useCalendarItems";
-import { compareDayItems } from "../lib/calendarItems";
+import { buildDayRows } from "../lib/calendarItems";
 import { composeDaySentence } from "../lib/daySentence";
 
 // React Native cannot dash a border on one side only.
@@ -38,11 +38,7 @@ export function TodayScreen({ navigation }) {
   const today = useToday();
   const isCompact = useIsCompactLayout();
   const { items, calendarAccess, contactsAccess } = useCalendarItems(getDayRange(today));
-  const rows = useMemo(
-    () =>
-      [...items].sort(compareDayItems).map((item) => ({ key: item.key, type: item.kind, item })),
-    [items],
-  );
+  const rows = useMemo(() => buildDayRows(items), [items]);
   const renderRow = useCallback(
     ({ item }) => <CalendarItemRow item={item} date={today} />,
     [today],

@@ -29,8 +29,7 @@ export function useEventForm({ event, date }) {
   const changes = getDraftChanges(initialDraft, draft);
   const hasChanges = Object.keys(changes).length > 0;
   const { isFinished, finish } = useFormExit(hasChanges);
-  const calendar =
-    access.writableCalendars.find(({ id }) => id === chosenCalendarId) ?? access.defaultCalendar;
+  const calendar = access.getTargetCalendar(chosenCalendarId);
   const errors = validateDraft(draft, initialDraft);
 
   function confirmSave() {

@@ -28,8 +28,7 @@ export function ExportSheet({ isOpen, onClose, scope, items, itemsTitle, footer,
   const [calendarId, setCalendarId] = useState(null);
   const [alarmOffsetMinutes, setAlarmOffsetMinutes] = useState(null);
 
-  const calendar =
-    access.writableCalendars.find(({ id }) => id === calendarId) ?? access.defaultCalendar;
+  const calendar = access.getTargetCalendar(calendarId);
   const selectedItems = items.filter((item) => !excludedKeys.includes(item.key));
   const selectionText = `${selectedItems.length} sur ${items.length}`;
   const canStart = access.status === "ready" && calendar !== null && selectedItems.length > 0;

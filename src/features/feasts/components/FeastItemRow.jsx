@@ -1,20 +1,18 @@
-import { useNavigation } from "@react-navigation/native";
 import { Badge } from "../../../shared/components/Badge";
 import { BadgedRow } from "../../../shared/components/BadgedRow";
 import { IconTile } from "../../../shared/components/IconTile";
+import { useOpenFeast } from "../hooks/useOpenFeast";
 import { getFeastAppearance } from "./feastAppearance";
 
 export function FeastItemRow({ item, subtitle = item.subtitle }) {
-  const navigation = useNavigation();
+  const openFeast = useOpenFeast();
   return (
     <BadgedRow
       leading={<IconTile {...getFeastAppearance(item)} />}
       title={item.title}
       subtitle={subtitle}
       badge={item.isPublicHoliday && <Badge label="Férié" tone="publicHoliday" />}
-      onPress={() =>
-        navigation.navigate("FeastDetail", { feastId: item.sourceId, date: item.startDate })
-      }
+      onPress={() => openFeast(item)}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import BellOff from "lucide-react-native/icons/bell-off";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import Eye from "lucide-react-native/icons/eye";
@@ -12,6 +11,7 @@ import { Row } from "../../../shared/components/Row";
 import { useHaptics } from "../../../shared/hooks/useHaptics";
 import { useFeastReminder } from "../hooks/useFeastReminder";
 import { useFeastVisibility } from "../hooks/useFeastVisibility";
+import { useOpenFeast } from "../hooks/useOpenFeast";
 import { FeastBadges } from "./FeastBadges";
 
 function FeastBell({ item, onEditReminder }) {
@@ -34,7 +34,7 @@ function FeastBell({ item, onEditReminder }) {
 }
 
 export const FeastListRow = memo(function FeastListRow({ item, onEditReminder }) {
-  const navigation = useNavigation();
+  const openFeast = useOpenFeast();
   const { isVisible, setIsVisible } = useFeastVisibility(item.feast);
   const playHaptic = useHaptics();
   const visibleDateColor = item.isPublicHoliday ? "publicHoliday" : "text";
@@ -60,9 +60,7 @@ export const FeastListRow = memo(function FeastListRow({ item, onEditReminder })
           </View>
         )
       }
-      onPress={() =>
-        navigation.navigate("FeastDetail", { feastId: item.sourceId, date: item.startDate })
-      }
+      onPress={() => openFeast(item)}
       action={
         <View className="-mr-2 flex-row">
           {isVisible && <FeastBell item={item} onEditReminder={onEditReminder} />}

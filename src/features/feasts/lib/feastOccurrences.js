@@ -5,16 +5,14 @@ import { listRuleDates } from "./feastRules";
 
 const occurrencesByYear = new Map();
 
+export function createOccurrence(feast, date) {
+  return { feastId: feast.id, date, endDate: addDays(date, feast.durationDays ?? 1) };
+}
+
 function computeOccurrences(year) {
   return feasts
     .filter(({ firstYear = year }) => firstYear <= year)
-    .flatMap((feast) =>
-      listRuleDates(feast, year).map((date) => ({
-        feastId: feast.id,
-        date,
-        endDate: addDays(date, feast.durationDays ?? 1),
-      })),
-    )
+    .flatMap((feast) => listRuleDates(feast, year).map((date) => createOccurrence(feast, date)))
     .sort((left, right) => compareStrings(left.date, right.date));
 }
 

@@ -13,7 +13,7 @@ import { ToggleRow } from "../../../shared/components/ToggleRow";
 import { Typography } from "../../../shared/components/Typography";
 import { ValueRow } from "../../../shared/components/ValueRow";
 import { useDisclosure } from "../../../shared/hooks/useDisclosure";
-import { addDays, getYear } from "../../../shared/lib/civilDate";
+import { getYear } from "../../../shared/lib/civilDate";
 import { formatDate, formatDateRange } from "../../../shared/lib/frenchDates";
 import { capitalizeText } from "../../../shared/lib/frenchText";
 import { ExportFooter } from "../../export/components/ExportFooter";
@@ -25,7 +25,7 @@ import { useFeastFilter } from "../hooks/useFeastFilter";
 import { useFeastVisibility } from "../hooks/useFeastVisibility";
 import { findFeast, getFeastLabel, listFeastNotes } from "../lib/feastCatalog";
 import { listZoneFeastItems, toFeastItem } from "../lib/feastItems";
-import { listOccurrencesOfFeast } from "../lib/feastOccurrences";
+import { createOccurrence, listOccurrencesOfFeast } from "../lib/feastOccurrences";
 
 const COMING_DATE_COUNT = 4;
 
@@ -57,10 +57,7 @@ export function FeastDetailScreen({ navigation, route }) {
   const { zone } = useFeastFilter();
   const { isVisible, setIsVisible } = useFeastVisibility(feast);
   const exportSheet = useDisclosure();
-  const item = toFeastItem(
-    { feastId, date, endDate: addDays(date, feast.durationDays ?? 1) },
-    zone,
-  );
+  const item = toFeastItem(createOccurrence(feast, date), zone);
   const notes = listFeastNotes(feast);
   const listExportItems = useCallback(
     (range) => listZoneFeastItems(range, zone).filter(({ sourceId }) => sourceId === feastId),
