@@ -73,7 +73,7 @@ test("past results follow a request", async () => {
   await openAgenda();
   await typeText(SEARCH_LABEL, "chandeleur");
   await press("Voir 1 résultat passé");
-  expect(screen.getByText("Février 2027")).toBeOnTheScreen();
+  expect(listTexts(/^Février/).sort()).toEqual(["Février 2027", "Février 2028", "Février 2029"]);
 });
 
 test("a search without a match says which period it covers", async () => {
