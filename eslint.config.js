@@ -62,6 +62,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ["error", "multi-line"],
       eqeqeq: "error",
       "import/order": ["error", { alphabetize: { order: "asc", caseInsensitive: true } }],
       "no-empty": "error",

@@ -43,8 +43,9 @@ function createClock(nowText) {
   const offset = nowText
     ? new Date(nowText.length === 10 ? `${nowText}T09:41` : nowText) - Date.now()
     : 0;
-  if (Number.isNaN(offset))
+  if (Number.isNaN(offset)) {
     throw new Error(`now must be an ISO date and time, received ${nowText}`);
+  }
   return { now: () => new Date(Date.now() + offset) };
 }
 

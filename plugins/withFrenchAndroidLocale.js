@@ -14,8 +14,9 @@ const CLASS_OPENING = "class MainActivity : ReactActivity() {";
 module.exports = function withFrenchAndroidLocale(config) {
   return withMainActivity(config, (modConfig) => {
     const { contents } = modConfig.modResults;
-    if (!contents.includes(CLASS_OPENING))
+    if (!contents.includes(CLASS_OPENING)) {
       throw new Error(`MainActivity does not contain "${CLASS_OPENING}"`);
+    }
     if (!contents.includes(LOCALE_OVERRIDE)) {
       modConfig.modResults.contents = contents.replace(
         CLASS_OPENING,

@@ -19,8 +19,9 @@ async function captureScene(preview, { name, steps, parameters }, viewport) {
   const actions = createPageActions(page);
   try {
     await page.getByRole("button").first().waitFor();
-    for (const step of steps)
+    for (const step of steps) {
       await (typeof step === "string" ? actions.press(step) : step(actions));
+    }
     for (const colorScheme of ["light", "dark"]) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SETTLE_MS);

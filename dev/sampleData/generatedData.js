@@ -75,8 +75,9 @@ export function generateEvents(count, seed, today) {
       id: `event-${index}`,
       location: random.drawBoolean(0.3) ? random.drawElement(departments).prefecture : "",
     };
-    if (random.drawBoolean(0.05))
+    if (random.drawBoolean(0.05)) {
       return buildAllDayEvent(title, date, addDays(date, random.drawInteger(1, 4)), fields);
+    }
     const hour = random.drawInteger(7, 21);
     return buildTimedEvent(
       title,

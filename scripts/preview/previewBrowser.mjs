@@ -15,8 +15,9 @@ function findChromiumPath() {
     directories.map((directory) => path.join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error(`None of ${EXECUTABLE_NAMES.join(", ")} is on PATH; set CHROMIUM_PATH`);
+  }
   return executablePath;
 }
 

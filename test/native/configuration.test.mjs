@@ -9,8 +9,9 @@ import { after, test } from "node:test";
 const projectDirectory = mkdtempSync(path.join(tmpdir(), "almacoq-prebuild-"));
 after(() => rmSync(projectDirectory, { recursive: true }));
 
-for (const name of ["app.json", "package.json", "assets", "plugins"])
+for (const name of ["app.json", "package.json", "assets", "plugins"]) {
   cpSync(name, path.join(projectDirectory, name), { recursive: true });
+}
 symlinkSync(path.resolve("node_modules"), path.join(projectDirectory, "node_modules"));
 execFileSync("npx", ["expo", "prebuild", "--no-install"], {
   cwd: projectDirectory,

@@ -123,8 +123,9 @@ export const legacyApi = {
     return event;
   },
   async deleteEventAsync(eventId) {
-    if (isAndroid && !device.events.some(({ id }) => id === eventId))
+    if (isAndroid && !device.events.some(({ id }) => id === eventId)) {
       throw createCodedError("E_EVENT_NOT_DELETED");
+    }
     device.events = device.events.filter(({ id }) => id !== eventId);
   },
   openEventInCalendarAsync: async (parameters) => device.openedEvents.push(parameters),

@@ -49,8 +49,9 @@ export async function renderApp({
     addressBook: { contacts, ...options.addressBook },
     calendar: { events, ...options.calendar },
   });
-  for (const [serviceName, serviceFaults] of Object.entries(faults))
+  for (const [serviceName, serviceFaults] of Object.entries(faults)) {
     Object.assign(services[serviceName].faults, serviceFaults);
+  }
   mountApp(services);
   await flushUpdates();
   return services;

@@ -34,8 +34,9 @@ function readSchedule({ allDay, startDate, endDate }) {
   const startTime = new Date(startDate).getTime();
   // An Android series stores a duration, so reading it by id gives no end.
   const endTime = endDate ? Math.max(startTime, new Date(endDate).getTime()) : startTime;
-  if (!allDay)
+  if (!allDay) {
     return { allDay: false, ...getLocalDateRange(startTime, endTime), startTime, endTime };
+  }
 
   const range =
     Platform.OS === "android"

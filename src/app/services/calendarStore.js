@@ -77,8 +77,9 @@ async function findEvent(eventId) {
   } catch (error) {
     if (NOT_FOUND_CODES.includes(error.code)) return null;
     // On Android, the legacy reader throws on the empty recurrence rule that some accounts store.
-    if (Platform.OS === "android")
+    if (Platform.OS === "android") {
       return toDeviceEvent(await Calendar.ExpoCalendarEvent.get(eventId));
+    }
     throw error;
   }
 }
@@ -104,8 +105,9 @@ async function updateEvent(eventId, changes) {
 
   // The iOS module sets the dates before the all-day flag, while EventKit would still drop their
   // times.
-  if (Platform.OS === "ios" && event.allDay && changes.schedule?.allDay === false)
+  if (Platform.OS === "ios" && event.allDay && changes.schedule?.allDay === false) {
     await nativeEvent.update({ allDay: false });
+  }
   await nativeEvent.update(toNativeChanges(event, changes));
   return true;
 }

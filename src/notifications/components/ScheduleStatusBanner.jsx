@@ -29,7 +29,7 @@ export function ScheduleStatusBanner({ className }) {
     );
   }
   if (status === "failed") return <ScheduleFailureBanner className={className} />;
-  if (status === "scheduled")
+  if (status === "scheduled") {
     return (
       <Banner
         icon={BellRing}
@@ -38,8 +38,10 @@ export function ScheduleStatusBanner({ className }) {
         className={className}
       />
     );
-  if (!isOverdue)
+  }
+  if (!isOverdue) {
     return <Banner icon={BellRing} message="Programmation des rappels…" className={className} />;
+  }
   return (
     <Banner
       message="La mise à jour des rappels est en attente. Ceux qui sont déjà programmés sont conservés."

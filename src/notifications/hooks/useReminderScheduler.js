@@ -30,7 +30,7 @@ export function useReminderScheduler(createSources) {
     if (!isGranted || !createSources) return undefined;
     let isSuperseded = false;
 
-    async function reschedule() {
+    async function rescheduleReminders() {
       if (isSuperseded) return;
       try {
         const synchronization = synchronizeReminders({
@@ -50,7 +50,7 @@ export function useReminderScheduler(createSources) {
       }
     }
 
-    const timer = setTimeout(() => enqueue(reschedule), DEBOUNCE_MS);
+    const timer = setTimeout(() => enqueue(rescheduleReminders), DEBOUNCE_MS);
     return () => {
       isSuperseded = true;
       clearTimeout(timer);

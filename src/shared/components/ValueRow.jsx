@@ -7,10 +7,11 @@ import { Typography } from "./Typography";
 /** A setting and its current `value`. It has a chevron when `onPress` opens a picker. */
 export function ValueRow({ value, dotColor, onPress, ...rowProps }) {
   const baseProps = { ...rowProps, onPress, hasChevron: Boolean(onPress) };
-  if (useIsCompactLayout())
+  if (useIsCompactLayout()) {
     return (
       <Row {...baseProps} subtitle={value} trailing={dotColor && <ColorDot color={dotColor} />} />
     );
+  }
 
   return (
     <Row

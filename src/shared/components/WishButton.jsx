@@ -10,9 +10,10 @@ export function WishButton({ person, greeting, label }) {
   const isCompact = useIsCompactLayout();
   const sendGreeting = () => messageContact(person, greeting);
 
-  if (isCompact)
+  if (isCompact) {
     return (
       <IconButton icon={MessageCircle} variant="subtle" label={label} onPress={sendGreeting} />
     );
+  }
   return <Chip icon={MessageCircle} label="Souhaiter" aria-label={label} onPress={sendGreeting} />;
 }

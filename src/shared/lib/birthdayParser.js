@@ -47,8 +47,9 @@ export function parseBirthday(rawText) {
   if (yearFirstMatch) return createBirthday(...yearFirstMatch.slice(1).map(Number));
 
   const yearlessMatch = text.match(YEARLESS_PATTERN);
-  if (yearlessMatch)
+  if (yearlessMatch) {
     return createBirthday(null, Number(yearlessMatch[1]), Number(yearlessMatch[2]));
+  }
 
   const yearLastMatch = text.match(YEAR_LAST_PATTERN);
   if (yearLastMatch) {

@@ -10,11 +10,12 @@ export function isPermissionGranted(status) {
 }
 
 export function assertPermissionGranted(status) {
-  if (!isPermissionGranted(status))
+  if (!isPermissionGranted(status)) {
     throw new ServiceError(
       PERMISSION_DENIED,
       `permission status must be granted, received ${status}`,
     );
+  }
 }
 
 /** Converts the PermissionResponse of an Expo module into a permission status. */

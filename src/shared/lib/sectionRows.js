@@ -9,8 +9,9 @@ export function insertSectionRows(rows, getSectionKey, formatTitle = String) {
   let currentKey = null;
   for (const row of rows) {
     const sectionKey = getSectionKey(row);
-    if (sectionKey !== currentKey)
+    if (sectionKey !== currentKey) {
       sectionedRows.push({ key: `section:${sectionKey}`, sectionTitle: formatTitle(sectionKey) });
+    }
     currentKey = sectionKey;
     sectionedRows.push(row);
   }

@@ -6,8 +6,9 @@ import { usePermission } from "./usePermission";
 /** Returns "loading", "blocked", "unavailable" or "ready" for the results of device queries. */
 export function getQueryStatus(results) {
   const failedResult = results.find((result) => result.isError);
-  if (failedResult)
+  if (failedResult) {
     return failedResult.error.code === PERMISSION_DENIED ? "blocked" : "unavailable";
+  }
   return results.some((result) => result.isPending) ? "loading" : "ready";
 }
 

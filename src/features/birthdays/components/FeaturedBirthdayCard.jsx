@@ -57,8 +57,9 @@ function SinglePerson({ item, timing, isToday }) {
 export function FeaturedBirthdayCard({ items, totalCount }) {
   const dayCount = countDaysBetween(useToday(), items[0].startDate);
   const timing = capitalizeText(formatRelativeDays(dayCount));
-  if (items.length === 1)
+  if (items.length === 1) {
     return <SinglePerson item={items[0]} timing={timing} isToday={dayCount === 0} />;
+  }
 
   return (
     <Card background="birthdaySubtle" className="px-4 pb-2 pt-4">

@@ -14,15 +14,17 @@ function renderRow(row) {
 }
 
 function EmptyAgenda({ agenda, onReset }) {
-  if (agenda.calendarAccess.status === "loading")
+  if (agenda.calendarAccess.status === "loading") {
     return <ListSkeleton onRetry={agenda.calendarAccess.retry} />;
-  if (agenda.isSearching)
+  }
+  if (agenda.isSearching) {
     return (
       <NoResults
         message="La recherche porte sur l’année écoulée et les deux années à venir."
         onClear={onReset}
       />
     );
+  }
   const lastDate = formatDate(addDays(agenda.range.endDate, -1), { withYear: true });
   return (
     <EmptyState

@@ -36,8 +36,9 @@ export function removeRepeatedEvents(eventItems, ownItems) {
     const sameDayItems = ownItemsByDate.get(startDate) ?? [];
     const itemKey = findExportedItemKey(event.notes);
     // Another zone's exported holidays repeat nothing, so they stay visible.
-    if (itemKey?.startsWith("schoolHoliday:"))
+    if (itemKey?.startsWith("schoolHoliday:")) {
       return sameDayItems.some((item) => item.key === itemKey);
+    }
     // The other keys contain their date; an export that the user has moved stays visible.
     if (itemKey !== null) return itemKey.includes(startDate);
 

@@ -36,20 +36,22 @@ export function composeDaySentence(today, items) {
       after: EXCLAMATION,
     };
   }
-  if (publicHoliday?.feast.isSolemn)
+  if (publicHoliday?.feast.isSolemn) {
     return {
       pose: "idle",
       before: "Jour férié\u00a0: ",
       emphasis: publicHoliday.title,
       after: ".",
     };
-  if (publicHoliday)
+  }
+  if (publicHoliday) {
     return {
       pose: "party",
       before: "C’est férié\u00a0: ",
       emphasis: publicHoliday.title,
       after: EXCLAMATION,
     };
+  }
 
   const celebratedNames = [
     ...new Set(listKind("nameDay").flatMap(({ people }) => people.map(getShortName))),
@@ -64,29 +66,32 @@ export function composeDaySentence(today, items) {
   }
 
   const feast = listKind("feast").find((item) => item.startDate === today);
-  if (feast)
+  if (feast) {
     return {
       pose: "idle",
       before: "Au calendrier ce jour\u00a0: ",
       emphasis: feast.title,
       after: ".",
     };
-  if (listKind("schoolHoliday").length > 0)
+  }
+  if (listKind("schoolHoliday").length > 0) {
     return {
       pose: "idle",
       before: "Pas de classe, ",
       emphasis: "ce sont les vacances",
       after: EXCLAMATION,
     };
+  }
 
   const firstNames = listSaintFirstNames(parseIsoDate(today));
-  if (firstNames.length > 0)
+  if (firstNames.length > 0) {
     return {
       pose: "idle",
       before: "Cocorico\u00a0! Bonne fête aux ",
       emphasis: formatList(firstNames),
       after: ".",
     };
+  }
   return {
     pose: "idle",
     before: "Cocorico\u00a0! Je vous souhaite une ",

@@ -42,8 +42,9 @@ function groupItemsByDay(items, dates, range) {
   const dayItems = dates.map(() => []);
   for (const item of items) {
     const { startDate, endDate } = intersectRanges(item, range);
-    for (let index = dayIndexes.get(startDate); dates[index] < endDate; index += 1)
+    for (let index = dayIndexes.get(startDate); dates[index] < endDate; index += 1) {
       dayItems[index].push(item);
+    }
   }
   return dayItems;
 }
@@ -52,8 +53,9 @@ function groupItemsByDay(items, dates, range) {
 function describeDay(date, items) {
   const parts = [formatDate(date, { withWeekday: true, withYear: true })];
   for (const item of items) {
-    if (!COUNTED_KINDS[item.kind])
+    if (!COUNTED_KINDS[item.kind]) {
       parts.push(item.isPublicHoliday ? `${item.title}, jour férié` : item.title);
+    }
   }
   for (const [kind, words] of Object.entries(COUNTED_KINDS)) {
     const count = items.reduce(
@@ -77,15 +79,16 @@ function listBands(schoolItemsByDay, dates, firstIndex) {
     if (!item) continue;
     const band = bands[bands.length - 1];
     const isOpenAtEnd = column === 6 && item.endDate > addDays(date, 1);
-    if (band && band.firstColumn + band.columnCount === column)
+    if (band && band.firstColumn + band.columnCount === column) {
       Object.assign(band, { columnCount: band.columnCount + 1, isOpenAtEnd });
-    else
+    } else {
       bands.push({
         firstColumn: column,
         columnCount: 1,
         isOpenAtStart: column === 0 && item.startDate < date,
         isOpenAtEnd,
       });
+    }
   }
   return bands;
 }

@@ -32,8 +32,9 @@ export function MonthScreen({ navigation, route }) {
 
   const selectDate = useCallback(
     (date) => {
-      if (containsDate(COVERED_RANGE, date))
+      if (containsDate(COVERED_RANGE, date)) {
         navigation.setParams({ date: date === today ? undefined : date });
+      }
     },
     [navigation, today],
   );

@@ -12,7 +12,7 @@ export function useEventActions(event, onDeleted) {
   const mutation = useEventMutation();
 
   function openInSystemCalendar() {
-    mutation.run((calendarStore) => calendarStore.openEvent(event));
+    mutation.runWrite((calendarStore) => calendarStore.openEvent(event));
   }
 
   function confirmDeletion() {
@@ -24,7 +24,7 @@ export function useEventActions(event, onDeleted) {
           label: "Supprimer",
           variant: "destructive",
           onPress: () =>
-            mutation.run((calendarStore) => calendarStore.deleteEvent(event.id), onDeleted),
+            mutation.runWrite((calendarStore) => calendarStore.deleteEvent(event.id), onDeleted),
         },
       ],
     });

@@ -42,13 +42,13 @@ export function useEventForm({ event, date }) {
     if (isFinished || Object.keys(errors).length > 0) return;
 
     if (!isUpdate) {
-      mutation.run(
+      mutation.runWrite(
         (calendarStore) =>
           calendarStore.createEvent({ ...toEventFields(draft), calendarId: calendar.id }),
         confirmSave,
       );
     } else if (hasChanges) {
-      mutation.run(
+      mutation.runWrite(
         (calendarStore) => calendarStore.updateEvent(event.id, changes),
         (wasFound) => (wasFound ? confirmSave() : setIsDeletedElsewhere(true)),
       );

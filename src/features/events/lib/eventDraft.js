@@ -80,7 +80,7 @@ export function setDraftAllDay(draft, allDay) {
 }
 
 export function toSchedule({ allDay, start, end }) {
-  if (allDay)
+  if (allDay) {
     return {
       allDay,
       startDate: getLocalDate(start),
@@ -88,6 +88,7 @@ export function toSchedule({ allDay, start, end }) {
       startTime: null,
       endTime: null,
     };
+  }
   const [startTime, endTime] = [start.getTime(), end.getTime()];
   return { allDay, ...getLocalDateRange(startTime, endTime), startTime, endTime };
 }

@@ -4,7 +4,7 @@ import { useServices } from "../../../shared/hooks/useServices";
 import { queryKeys } from "../../../shared/queries/queryKeys";
 
 /**
- * Returns `run(write, onSuccess)`, which calls `write(calendarStore)` unless one is under way, then
+ * Returns `runWrite(write, onSuccess)`, which calls `write(calendarStore)` unless one is under way, then
  * reloads the events.
  */
 export function useEventMutation() {
@@ -21,11 +21,11 @@ export function useEventMutation() {
     },
   });
 
-  function run(write, onSuccess) {
+  function runWrite(write, onSuccess) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     mutate(write, { onSuccess });
   }
 
-  return { run, isPending, error };
+  return { runWrite, isPending, error };
 }

@@ -22,10 +22,11 @@ import { useEventForm } from "../hooks/useEventForm";
 
 function SaveStatus({ form }) {
   const isOverdue = useIsOverdue(form.isSaving);
-  if (isOverdue)
+  if (isOverdue) {
     return (
       <Banner message="Le calendrier tarde à répondre. L’enregistrement continue si vous quittez cet écran." />
     );
+  }
   if (form.saveError?.code === PERMISSION_DENIED) {
     return (
       <ErrorBanner
@@ -35,14 +36,16 @@ function SaveStatus({ form }) {
       />
     );
   }
-  if (form.saveError)
+  if (form.saveError) {
     return (
       <ErrorBanner message="L’événement n’a pas pu être enregistré. Votre saisie est conservée." />
     );
-  if (form.isDeletedElsewhere)
+  }
+  if (form.isDeletedElsewhere) {
     return (
       <ErrorBanner message="Cet événement a été supprimé entre-temps. Enregistrez pour le recréer." />
     );
+  }
   return <CalendarAccessBanner access={form.access} purpose="enregistrer cet événement" />;
 }
 

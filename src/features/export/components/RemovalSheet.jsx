@@ -5,7 +5,7 @@ import { RunSummary } from "./RunSummary";
 
 /** The progress and summary of `removal`, from useExportRemoval. */
 export function RemovalSheet({ removal }) {
-  const { run, sheetProps, retry } = removal;
+  const { run, sheetProps, retryRemoval } = removal;
   return (
     <Sheet {...sheetProps} isLocked={run.isLocked} title="Retirer du calendrier">
       {run.summary ? (
@@ -13,7 +13,7 @@ export function RemovalSheet({ removal }) {
           summary={run.summary}
           noun="Retrait"
           countsText={formatRemovalCounts(run.summary.counts)}
-          onRetry={retry}
+          onRetry={retryRemoval}
           onClose={sheetProps.onClose}
         />
       ) : (

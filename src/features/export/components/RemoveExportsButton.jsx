@@ -10,7 +10,7 @@ export function RemoveExportsButton({ exportedScopes }) {
         <Button
           label="Retirer du calendrier"
           variant="destructiveText"
-          onPress={() => removal.confirm(exportedScopes)}
+          onPress={() => removal.confirmRemoval(exportedScopes)}
         />
       )}
       <RemovalSheet removal={removal} />

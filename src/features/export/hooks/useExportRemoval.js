@@ -15,7 +15,7 @@ function describeScopes(exportedScopes) {
 }
 
 /**
- * Returns `confirm(exportedScopes)`, which asks and then removes, and the state that RemovalSheet
+ * Returns `confirmRemoval(exportedScopes)`, which asks and then removes, and the state that RemovalSheet
  * shows.
  */
 export function useExportRemoval() {
@@ -28,7 +28,7 @@ export function useExportRemoval() {
     run.start({ exportedScopes }, Math.max(1, countRecords(exportedScopes)));
   }
 
-  function confirm(exportedScopes) {
+  function confirmRemoval(exportedScopes) {
     function removeScopes() {
       setRequestedScopes(exportedScopes);
       sheet.open();
@@ -41,14 +41,14 @@ export function useExportRemoval() {
     });
   }
 
-  function retry() {
+  function retryRemoval() {
     const requestedKeys = requestedScopes.map(({ scope }) => getScopeKey(scope));
     startRemoval(currentScopes.filter(({ scope }) => requestedKeys.includes(getScopeKey(scope))));
   }
 
   return {
-    confirm,
-    retry,
+    confirmRemoval,
+    retryRemoval,
     run,
     sheetProps: { ...sheet.props, subtitle: describeScopes(requestedScopes) },
   };

@@ -8,14 +8,14 @@ export const CATEGORY_LABELS = {
   saint: "Saints",
 };
 const MINUTES_PER_DAY = 24 * 60;
-const NINE_O_CLOCK = 9 * 60;
+const ALARM_MINUTE_OF_DAY = 9 * 60;
 
 // Each id is the alarm's offset in minutes from midnight on the event's first day.
 export const ALARM_OPTIONS = [
   { id: null, label: "Aucune" },
-  { id: NINE_O_CLOCK, label: "Le jour même à 09:00" },
-  { id: NINE_O_CLOCK - MINUTES_PER_DAY, label: "La veille à 09:00" },
-  { id: NINE_O_CLOCK - 7 * MINUTES_PER_DAY, label: "1 semaine avant à 09:00" },
+  { id: ALARM_MINUTE_OF_DAY, label: "Le jour même à 09:00" },
+  { id: ALARM_MINUTE_OF_DAY - MINUTES_PER_DAY, label: "La veille à 09:00" },
+  { id: ALARM_MINUTE_OF_DAY - 7 * MINUTES_PER_DAY, label: "1 semaine avant à 09:00" },
 ];
 
 export function formatScope({ category, label }) {

@@ -24,8 +24,9 @@ export async function createExportedEventFinder(calendarStore, ranges) {
         listedEvents.find((event) => event.id === record.deviceEventId) ??
         (await calendarStore.findEvent(record.deviceEventId));
       // After a restore, an Android id can designate one of the user's own events.
-      if (recordedEvent && findExportedItemKey(recordedEvent.notes) === itemKey)
+      if (recordedEvent && findExportedItemKey(recordedEvent.notes) === itemKey) {
         return recordedEvent;
+      }
     }
     return listedEvents[0] ?? null;
   };

@@ -75,8 +75,9 @@ export function ExportsScreen({ navigation }) {
       );
     }
     if (!isLoaded) return <ListSkeleton onRetry={retry} />;
-    if (exportedScopes.length > 0)
-      return <ExportList exportedScopes={exportedScopes} onRemove={removal.confirm} />;
+    if (exportedScopes.length > 0) {
+      return <ExportList exportedScopes={exportedScopes} onRemove={removal.confirmRemoval} />;
+    }
     return (
       <EmptyState
         title="Aucun événement exporté"

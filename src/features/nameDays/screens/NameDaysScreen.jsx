@@ -64,8 +64,9 @@ export function NameDaysScreen({ navigation }) {
   const addName = () => navigation.navigate("CustomName");
 
   function renderContent() {
-    if (filterId === "contacts" && access.status !== "ready")
+    if (filterId === "contacts" && access.status !== "ready") {
       return <ContactsAccessState access={access} subject="la fête de vos proches" />;
+    }
     if (entries.length === 0) {
       return (
         <EmptyState

@@ -9,8 +9,9 @@ import { formatResume, PROVISIONAL_LABEL } from "../lib/schoolHolidayTexts";
 
 function describeTiming(period, today) {
   const formatCountdown = (date) => formatRelativeDays(countDaysBetween(today, date));
-  if (today < period.start)
+  if (today < period.start) {
     return `À partir du ${formatDate(period.start, { withWeekday: true })}, ${formatCountdown(period.start)}`;
+  }
   const resume = capitalizeText(formatResume(period));
   return period.end === null ? resume : `${resume}, ${formatCountdown(period.end)}`;
 }

@@ -20,8 +20,9 @@ import { findPeriodById, listZonePeriods } from "../lib/schoolHolidayPeriods";
 import { PROVISIONAL_LABEL } from "../lib/schoolHolidayTexts";
 
 function describeStatus(period, today) {
-  if (today < period.startDate)
+  if (today < period.startDate) {
     return capitalizeText(formatRelativeDays(countDaysBetween(today, period.startDate)));
+  }
   return today < period.endDate ? "En ce moment" : "Période passée";
 }
 

@@ -22,8 +22,9 @@ function describeFeasts(today, feastFilter) {
 function describeSchoolHolidays(today, zone) {
   const period = findCurrentOrNextPeriod(zone, today);
   if (!period) return "Dates non disponibles";
-  if (period.start > today)
+  if (period.start > today) {
     return `${formatShortLabel(period)}, ${formatNearDate(today, period.start)}`;
+  }
   return period.end === null ? "En ce moment" : `Reprise ${formatNearDate(today, period.end)}`;
 }
 
